@@ -1,0 +1,30 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@rneui',
+  '@shopify',
+  'd3-',
+  'immer',
+  'react-redux',
+];
+
+const sharedConfig = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/jestSetup.js'],
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.js'],
+    },
+  ],
+};
