@@ -1,0 +1,43 @@
+import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import { createAuthRoutes } from './auth/routes.js';
+import { createDispatchRoutes } from './dispatches/routes.js';
+import { ApiError } from './errors.js';
+import { createEventRoutes } from './events/routes.js';
+import { createHealthRoutes } from './health/routes.js';
+import { createErrorHandler, sendError } from './http/error-handler.js';
+import { createOutcomeRoutes } from './outcomes/routes.js';
+import { createPhotoRoutes } from './photos/routes.js';
+import { createSiteRoutes } from './sites/routes.js';
+import { createUserRoutes } from './users/routes.js';
+
+function setResponseHeaders(c, next) {
+  // The app treats a response without this header, such as a captive portal's, as a network error.
+  c.header('Inrush-Api', '1');
+  // Responses hold personal data that must not outlive sign-out in the phone's HTTP cache.
+  c.header('Cache-Control', 'no-store');
+  return next();
+}
+
+export function createApp(dependencies) {
+  const app = new Hono();
+  app.use(setResponseHeaders, compress());
+
+  app.route('/', createHealthRoutes(dependencies));
+  app.route('/', createAuthRoutes(dependencies));
+  app.route('/', createUserRoutes(dependencies));
+  app.route('/', createEventRoutes(dependencies));
+  app.route('/', createDispatchRoutes(dependencies));
+  app.route('/', createOutcomeRoutes(dependencies));
+  app.route('/', createPhotoRoutes(dependencies));
+  app.route('/', createSiteRoutes(dependencies));
+
+  app.notFound(c =>
+    sendError(
+      c,
+      new ApiError('not_found', 'No route matches this method and path'),
+    ),
+  );
+  app.onError(createErrorHandler(dependencies.logger));
+  return app;
+}

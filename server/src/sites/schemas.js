@@ -1,0 +1,111 @@
+import * as v from 'valibot';
+import { photoIdsSchema } from '../photos/schemas.js';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  dateInputSchema,
+  integerSchema,
+  nameSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../schemas.js';
+
+const MAX_PANEL_COUNT = 6;
+const MAX_SLOT_NUMBER = 84;
+const MAX_VERSION = 2 ** 31 - 1;
+const EQUIPMENT_TYPES = [
+  'hvac',
+  'water_heater',
+  'well_pump',
+  'septic_pump',
+  'appliance',
+  'other',
+];
+
+const ratingAmpsSchema = createIntegerSchema(10, 1200);
+
+export const equipmentSchema = nameSchema(
+  'Equipment',
+  v.object({
+    type: v.picklist(EQUIPMENT_TYPES),
+    make: createTextSchema(0, 60),
+    model: createTextSchema(0, 60),
+    serial: v.nullish(createTextSchema(0, 120), null),
+    photoIds: photoIdsSchema,
+  }),
+);
+
+const slotSchema = nameSchema(
+  'Slot',
+  v.pipe(
+    v.object({
+      id: uuidSchema,
+      slotNumber: createIntegerSchema(1, MAX_SLOT_NUMBER),
+      breakerAmps: ratingAmpsSchema,
+      poles: v.picklist([1, 2]),
+      label: createTextSchema(0, 60),
+      sensorId: v.nullish(createTextSchema(1, 120), null),
+      equipment: v.nullish(equipmentSchema, null),
+    }),
+    v.forward(
+      v.check(
+        slot => slot.poles === 1 || slot.slotNumber + 2 <= MAX_SLOT_NUMBER,
+        `must be at most ${MAX_SLOT_NUMBER - 2} when poles is 2`,
+      ),
+      ['slotNumber'],
+    ),
+  ),
+);
+
+const panelSchema = nameSchema(
+  'Panel',
+  v.object({
+    id: uuidSchema,
+    name: createTextSchema(1, 60),
+    mainAmps: ratingAmpsSchema,
+    slots: v.pipe(v.array(slotSchema), v.maxLength(MAX_SLOT_NUMBER)),
+  }),
+);
+
+export const siteContentSchema = v.object({
+  address: createTextSchema(1, 200),
+  locality: createTextSchema(1, 80),
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  customerFirstName: createTextSchema(1, 60),
+  accessNotes: v.nullish(createTextSchema(0, 1000), null),
+  panels: v.pipe(v.array(panelSchema), v.maxLength(MAX_PANEL_COUNT)),
+});
+
+export const siteInputSchema = nameSchema(
+  'SiteInput',
+  v.object({
+    baseVersion: createIntegerSchema(0, MAX_VERSION),
+    ...siteContentSchema.entries,
+  }),
+);
+
+export const handoffInputSchema = nameSchema(
+  'HandoffInput',
+  v.object({
+    customerAcknowledged: v.literal(true),
+    occurredAt: dateInputSchema,
+  }),
+);
+
+export const siteSchema = nameSchema(
+  'Site',
+  v.object({
+    id: uuidSchema,
+    version: integerSchema,
+    state: v.picklist(['draft', 'mapped', 'handed_off']),
+    sphereId: uuidSchema,
+    companyId: uuidSchema,
+    installerId: uuidSchema,
+    handedOffAt: v.nullable(timestampSchema),
+    updatedAt: timestampSchema,
+    updatedByName: v.string(),
+    revisionCount: integerSchema,
+    ...siteContentSchema.entries,
+  }),
+);

@@ -1,0 +1,130 @@
+import { isDeepStrictEqual } from 'node:util';
+import { min } from 'date-fns/min';
+import * as v from 'valibot';
+import {
+  ApiError,
+  createInvalidRequestError,
+  requireRecord,
+} from '../errors.js';
+import { reservePhotoIds } from '../photos/service.js';
+import * as queries from './queries.js';
+import {
+  assertNothingRemoved,
+  assertPanelsValid,
+  assertReadyForHandoff,
+  getMappingState,
+} from './rules.js';
+import { siteContentSchema } from './schemas.js';
+
+/** Locks `siteId` and returns its site, or undefined for an unused ID. Another company's is a 404. */
+async function lockSite(db, user, siteId) {
+  await queries.lockSiteId(db, siteId);
+  const site = await queries.findSite(db, siteId);
+  if (site && site.companyId !== user.companyId) {
+    throw new ApiError('not_found', `Site ${siteId} was not found`);
+  }
+  return site;
+}
+
+/** Returns only the editable fields of `site`, with slots in stored order. */
+function getComparableContent(site) {
+  const content = v.parse(siteContentSchema, site);
+  for (const panel of content.panels) {
+    panel.slots.sort((first, second) => first.slotNumber - second.slotNumber);
+  }
+  return content;
+}
+
+async function assertUnchangedByOthers(db, user, siteId, baseVersion) {
+  const version = await queries.findLatestVersionByOthers(db, siteId, user.id);
+  if (version > baseVersion) {
+    throw new ApiError(
+      'site_changed',
+      `Another user saved version ${version} after baseVersion ${baseVersion}`,
+    );
+  }
+}
+
+async function replacePanels(db, siteId, panels) {
+  await queries.deletePanels(db, siteId);
+  if ((await queries.insertPanels(db, siteId, panels)) < panels.length) {
+    throw createInvalidRequestError([
+      { path: 'panels', problem: 'a panel ID is already in use' },
+    ]);
+  }
+  const slots = panels.flatMap(panel =>
+    panel.slots.map(slot => ({ ...slot, panelId: panel.id })),
+  );
+  if ((await queries.insertSlots(db, slots)) < slots.length) {
+    throw createInvalidRequestError([
+      { path: 'panels', problem: 'a slot ID is already in use' },
+    ]);
+  }
+}
+
+async function linkNewPhotos(db, user, siteId, panels) {
+  const linkedPhotoIds = new Set(await queries.findSitePhotoIds(db, siteId));
+  const photoIds = panels
+    .flatMap(panel => panel.slots)
+    .flatMap(slot => slot.equipment?.photoIds ?? [])
+    .filter(photoId => !linkedPhotoIds.has(photoId));
+  await reservePhotoIds(db, { photoIds, userId: user.id, path: 'panels' });
+  await queries.insertSitePhotos(db, siteId, photoIds);
+}
+
+/** Creates or replaces a whole site. After handoff, it stores the earlier state as a revision. */
+export async function saveSite(
+  { db, now },
+  user,
+  siteId,
+  { baseVersion, ...content },
+) {
+  const previousSite = await lockSite(db, user, siteId);
+  assertPanelsValid(content.panels);
+
+  if (previousSite) {
+    if (
+      isDeepStrictEqual(
+        getComparableContent(previousSite),
+        getComparableContent(content),
+      )
+    ) {
+      return previousSite;
+    }
+    await assertUnchangedByOthers(db, user, siteId, baseVersion);
+  }
+
+  const handedOffAt = previousSite?.handedOffAt;
+  if (handedOffAt) {
+    assertNothingRemoved(previousSite.panels, content.panels);
+    assertReadyForHandoff(content.panels);
+    await queries.insertRevision(db, { previousSite, user, now });
+  }
+
+  const state = handedOffAt ? 'handed_off' : getMappingState(content.panels);
+  await queries.upsertSite(db, {
+    site: { ...content, id: siteId, state, handedOffAt },
+    user,
+    now,
+  });
+  await replacePanels(db, siteId, content.panels);
+  await linkNewPhotos(db, user, siteId, content.panels);
+  return queries.findSite(db, siteId);
+}
+
+export async function handOffSite({ db, now }, user, siteId, { occurredAt }) {
+  const site = requireRecord(
+    await lockSite(db, user, siteId),
+    `Site ${siteId}`,
+  );
+  if (site.state === 'handed_off') {
+    return site;
+  }
+  assertReadyForHandoff(site.panels);
+  await queries.upsertSite(db, {
+    site: { ...site, state: 'handed_off', handedOffAt: min([occurredAt, now]) },
+    user,
+    now,
+  });
+  return queries.findSite(db, siteId);
+}

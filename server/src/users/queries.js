@@ -1,0 +1,47 @@
+import { queryRow, sql } from '../database/sql.js';
+
+export function findUser(db, userId) {
+  return queryRow(
+    db,
+    sql`
+      SELECT users.id, users.email, users.display_name, users.phone, users.role,
+        NULLIF(companies.trade, 'electrical') AS trade,
+        users.company_id, companies.name AS company_name,
+        companies.sphere_id, spheres.name AS sphere_name,
+        users.photo_id, '/photos/' || users.photo_id AS photo_url
+      FROM users
+      JOIN companies ON companies.id = users.company_id
+      JOIN spheres ON spheres.id = companies.sphere_id
+      WHERE users.id = ${userId}`,
+  );
+}
+
+export function findUserByEmail(db, email) {
+  return queryRow(
+    db,
+    sql`
+      SELECT id, company_id, email, display_name, role, deactivated_at
+      FROM users WHERE email = ${email}`,
+  );
+}
+
+/** Returns undefined when a user with the same email exists. */
+export function insertUser(db, user) {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO users (company_id, email, display_name, role, password_hash, created_at)
+      VALUES (
+        ${user.companyId}, ${user.email}, ${user.displayName}, ${user.role},
+        ${user.passwordHash}, ${user.now})
+      ON CONFLICT (email) DO NOTHING
+      RETURNING id`,
+  );
+}
+
+export function updatePasswordHash(db, userId, passwordHash) {
+  return queryRow(
+    db,
+    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId} RETURNING id`,
+  );
+}

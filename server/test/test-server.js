@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { add } from 'date-fns/add';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { parseConfig } from '../src/config.js';
+import {
+  createDatabase,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../src/database/provisioning.js';
+import { createDependencies } from '../src/dependencies.js';
+import { createLogger } from '../src/logger.js';
+import { startServer } from '../src/server.js';
+
+let clockOffsetMs = 0;
+
+/** The server's clock. It keeps running after it is moved, and is reset before each test. */
+export const clock = {
+  now: () => new Date(Date.now() + clockOffsetMs),
+  setTime(time) {
+    clockOffsetMs = new Date(time) - Date.now();
+  },
+  /** `duration` is a date-fns duration such as `{ minutes: 15 }`. */
+  advanceBy: duration => clock.setTime(add(clock.now(), duration)),
+};
+
+export const testServer = { url: null, dependencies: null, logLines: [] };
+
+/** Runs a server with its own database and photo directory for the calling test file. */
+export function setUpTestServer(environment) {
+  let server;
+
+  beforeAll(async () => {
+    const templateUrl = inject('templateDatabaseUrl');
+    const config = parseConfig({
+      DATABASE_URL: replaceDatabaseName(
+        templateUrl,
+        `inrush_test_${randomUUID()}`,
+      ),
+      PHOTO_DIRECTORY: await mkdtemp(path.join(os.tmpdir(), 'inrush-photos-')),
+      PORT: '0',
+      ...environment,
+    });
+    await createDatabase(config.databaseUrl, templateUrl);
+    const logger = createLogger({
+      write: line => testServer.logLines.push(line),
+    });
+    testServer.dependencies = await createDependencies(config, {
+      clock,
+      logger,
+    });
+    server = await startServer(testServer.dependencies);
+    testServer.url = server.url;
+  });
+
+  beforeEach(({ onTestFailed }) => {
+    clockOffsetMs = 0;
+    testServer.logLines = [];
+    onTestFailed(() => console.error(testServer.logLines.join('')));
+  });
+
+  afterAll(async () => {
+    const { pool, config } = testServer.dependencies;
+    await server.stop();
+    await pool.end();
+    await dropDatabase(config.databaseUrl);
+    await rm(config.photoDirectory, { recursive: true });
+  });
+}
+
+/** Returns the number of rows in `table` whose `column` equals `value`. */
+export async function countRows(table, column, value) {
+  const { rowCount } = await testServer.dependencies.pool.query(
+    `SELECT FROM ${table} WHERE ${column} = $1`,
+    [value],
+  );
+  return rowCount;
+}

@@ -1,0 +1,9 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    globalSetup: './test/global-setup.js',
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
