@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
+import { createArticleRoutes } from './articles/routes.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createDispatchRoutes } from './dispatches/routes.js';
 import { ApiError } from './errors.js';
@@ -31,6 +32,7 @@ export function createApp(dependencies) {
   app.route('/', createOutcomeRoutes(dependencies));
   app.route('/', createPhotoRoutes(dependencies));
   app.route('/', createSiteRoutes(dependencies));
+  app.route('/', createArticleRoutes(dependencies));
 
   app.notFound(c =>
     sendError(

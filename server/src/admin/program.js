@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addApiKeyCommands } from '../api-keys/commands.js';
+import { addArticleCommands } from '../articles/commands.js';
 import { addCompanyCommands } from '../companies/commands.js';
 import { addDispatchCommands } from '../dispatches/commands.js';
 import { addEventCommands } from '../events/commands.js';
@@ -45,5 +46,6 @@ export function createProgram({ getDependencies, writeOut, writeErr }) {
   addSiteCommands(program, createAction);
   addEventCommands(program, createAction);
   addDispatchCommands(program, createAction);
+  addArticleCommands(program, createAction);
   return program;
 }
