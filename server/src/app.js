@@ -2,13 +2,16 @@ import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { createArticleRoutes } from './articles/routes.js';
 import { createAuthRoutes } from './auth/routes.js';
+import { createCompanyRoutes } from './companies/routes.js';
 import { createDispatchRoutes } from './dispatches/routes.js';
+import { createEarningRoutes } from './earnings/routes.js';
 import { ApiError } from './errors.js';
 import { createEventRoutes } from './events/routes.js';
 import { createHealthRoutes } from './health/routes.js';
 import { createErrorHandler, sendError } from './http/error-handler.js';
 import { createOutcomeRoutes } from './outcomes/routes.js';
 import { createPhotoRoutes } from './photos/routes.js';
+import { createPulseRoutes } from './pulse/routes.js';
 import { createSiteRoutes } from './sites/routes.js';
 import { createUserRoutes } from './users/routes.js';
 
@@ -33,6 +36,9 @@ export function createApp(dependencies) {
   app.route('/', createPhotoRoutes(dependencies));
   app.route('/', createSiteRoutes(dependencies));
   app.route('/', createArticleRoutes(dependencies));
+  app.route('/', createPulseRoutes(dependencies));
+  app.route('/', createEarningRoutes(dependencies));
+  app.route('/', createCompanyRoutes(dependencies));
 
   app.notFound(c =>
     sendError(

@@ -16,7 +16,7 @@ import { clock, testServer } from './test-server.js';
 
 export const PASSWORD = 'correct horse battery';
 
-function getSuccessBody({ status, body }) {
+export function getSuccessBody({ status, body }) {
   if (status !== 200) {
     throw new Error(
       `Set-up request failed with ${status}: ${JSON.stringify(body)}`,

@@ -38,6 +38,19 @@ export function sendGet(user, path) {
   return sendRequest('GET', path, { token: user.accessToken });
 }
 
+/** Follows `nextCursor` from `path`, which has a query string, and returns every page's body. */
+export async function getAllPages(user, path) {
+  const pages = [(await sendGet(user, path)).body];
+  while (pages.at(-1).nextCursor) {
+    const { body } = await sendGet(
+      user,
+      `${path}&cursor=${pages.at(-1).nextCursor}`,
+    );
+    pages.push(body);
+  }
+  return pages;
+}
+
 export function sendWrite(
   user,
   method,

@@ -1,4 +1,4 @@
-import { queryRow, sql } from '../database/sql.js';
+import { queryRow, queryRows, sql } from '../database/sql.js';
 
 export async function insertPendingEarning(db, dispatchId, now) {
   await db.query(sql`
@@ -16,5 +16,46 @@ export function findDispatchEarning(db, dispatchId) {
     sql`
       SELECT id, technician_id, dispatch_id, amount_cents, 'USD' AS currency, state, month, earned_at
       FROM earnings WHERE dispatch_id = ${dispatchId}`,
+  );
+}
+
+export function findTechnicianEarnings(db, technicianId, { cursor, limit }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT earnings.id, earnings.technician_id, dispatch_id, amount_cents, 'USD' AS currency,
+        earnings.state, month, earned_at, slot ->> 'label' AS circuit_label, locality
+      FROM earnings
+      JOIN dispatches ON dispatches.id = earnings.dispatch_id
+      JOIN sites ON sites.id = dispatches.site_id
+      JOIN signature_events AS events
+        ON (events.sphere_id, events.id) = (dispatches.sphere_id, dispatches.event_id)
+      WHERE earnings.technician_id = ${technicianId}
+        AND (earned_at, earnings.id) < (${cursor.time}, ${cursor.id})
+      ORDER BY earned_at DESC, earnings.id DESC
+      LIMIT ${limit + 1}`,
+  );
+}
+
+export function computeMonthlyTotals(db, technicianId) {
+  return queryRows(
+    db,
+    sql`
+      SELECT month, count(*) AS job_count,
+        COALESCE(sum(amount_cents) FILTER (WHERE state = 'pending'), 0) AS pending_cents,
+        COALESCE(sum(amount_cents) FILTER (WHERE state = 'approved'), 0) AS approved_cents,
+        COALESCE(sum(amount_cents) FILTER (WHERE state = 'paid'), 0) AS paid_cents,
+        sum(amount_cents) AS total_cents
+      FROM earnings WHERE technician_id = ${technicianId}
+      GROUP BY month ORDER BY month DESC`,
+  );
+}
+
+export function findSphereCalendar(db, sphereId, now) {
+  return queryRow(
+    db,
+    sql`
+      SELECT time_zone, to_char(${now}::timestamptz AT TIME ZONE time_zone, 'YYYY-MM') AS current_month
+      FROM spheres WHERE id = ${sphereId}`,
   );
 }

@@ -10,8 +10,8 @@ const CURSOR_SEPARATOR = '_';
 const FIRST_PAGE_CURSOR =
   '9000-01-01T00:00:00.000Z_ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-/** Query entries for a list in descending (time, id) order. `cursor` is parsed to `{ time, id }`. */
-export const pageQueryEntries = {
+/** The query of a list in descending (time, id) order. `cursor` is parsed to `{ time, id }`. */
+export const pageQuerySchema = v.object({
   cursor: v.optional(
     v.pipe(
       v.string(),
@@ -25,7 +25,7 @@ export const pageQueryEntries = {
     v.pipe(v.string(), v.transform(Number), createIntegerSchema(1, 100)),
     '50',
   ),
-};
+});
 
 export function createPageSchema(itemSchema, otherEntries) {
   return v.object({

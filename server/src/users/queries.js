@@ -45,3 +45,17 @@ export function updatePasswordHash(db, userId, passwordHash) {
     sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId} RETURNING id`,
   );
 }
+
+/** An undefined field keeps its value; a null `phone` or `photoId` is cleared. */
+export async function updateUserProfile(
+  db,
+  userId,
+  { displayName, phone, photoId },
+) {
+  await db.query(sql`
+    UPDATE users SET
+      display_name = COALESCE(${displayName}, display_name),
+      phone = CASE WHEN ${phone === undefined} THEN phone ELSE ${phone} END,
+      photo_id = CASE WHEN ${photoId === undefined} THEN photo_id ELSE ${photoId} END
+    WHERE id = ${userId}`);
+}

@@ -1,8 +1,10 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
 import { describeOperation } from '../http/openapi.js';
+import { validateJsonBody } from '../http/validation.js';
 import { findUser } from './queries.js';
-import { userSchema } from './schemas.js';
+import { profileInputSchema, userSchema } from './schemas.js';
+import { updateProfile } from './service.js';
 
 export function createUserRoutes(dependencies) {
   const routes = new Hono();
@@ -16,6 +18,25 @@ export function createUserRoutes(dependencies) {
     }),
     requireUser(dependencies),
     async c => c.json(await findUser(dependencies.pool, c.get('user').id)),
+  );
+
+  routes.patch(
+    '/me',
+    describeOperation({
+      operationId: 'updateCurrentUser',
+      summary: "Change the signed-in user's name, phone or photo",
+      responseSchema: userSchema,
+    }),
+    requireUser(dependencies),
+    ...validateJsonBody(profileInputSchema),
+    async c =>
+      c.json(
+        await updateProfile(
+          dependencies,
+          c.get('user').id,
+          c.req.valid('json'),
+        ),
+      ),
   );
 
   return routes;
