@@ -5,5 +5,6 @@ export default defineConfig({
     globalSetup: './test/global-setup.js',
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
   },
 });

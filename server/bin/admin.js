@@ -2,12 +2,15 @@ import { CommanderError } from 'commander';
 import { createProgram } from '../src/admin/program.js';
 import { loadConfig } from '../src/config.js';
 import { createDependencies } from '../src/dependencies.js';
+import { createLogger } from '../src/logger.js';
 
 let dependencies;
 
 const program = createProgram({
   getDependencies: async () => {
-    dependencies = await createDependencies(loadConfig());
+    // Standard output holds only the result, so that it can be redirected to a file.
+    const logger = createLogger(process.stderr);
+    dependencies = await createDependencies(loadConfig(), { logger });
     return dependencies;
   },
   writeOut: text => process.stdout.write(text),

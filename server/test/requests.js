@@ -115,3 +115,14 @@ export function postHandoff(user, siteId, overrides) {
     ...overrides,
   });
 }
+
+export function postLogin(email, password, clientAddress = '127.0.0.1') {
+  return sendRequest('POST', '/auth/login', {
+    json: { email, password },
+    headers: { 'x-forwarded-for': clientAddress },
+  });
+}
+
+export function postRefresh({ refreshToken }) {
+  return sendRequest('POST', '/auth/refresh', { json: { refreshToken } });
+}

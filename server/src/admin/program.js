@@ -3,11 +3,14 @@ import { addApiKeyCommands } from '../api-keys/commands.js';
 import { addArticleCommands } from '../articles/commands.js';
 import { addCompanyCommands } from '../companies/commands.js';
 import { addDispatchCommands } from '../dispatches/commands.js';
+import { addEarningCommands } from '../earnings/commands.js';
 import { addEventCommands } from '../events/commands.js';
 import { addInvitationCommands } from '../invitations/commands.js';
+import { addRateCommands } from '../rates/commands.js';
 import { addSiteCommands } from '../sites/commands.js';
 import { addSphereCommands } from '../spheres/commands.js';
 import { getSphere } from '../spheres/service.js';
+import { addUserCommands } from '../users/commands.js';
 import { formatTable } from './output.js';
 
 /**
@@ -43,9 +46,12 @@ export function createProgram({ getDependencies, writeOut, writeErr }) {
   addApiKeyCommands(program, createAction);
   addCompanyCommands(program, createAction);
   addInvitationCommands(program, createAction);
+  addUserCommands(program, createAction);
+  addRateCommands(program, createAction);
   addSiteCommands(program, createAction);
   addEventCommands(program, createAction);
   addDispatchCommands(program, createAction);
+  addEarningCommands(program, createAction);
   addArticleCommands(program, createAction);
   return program;
 }

@@ -5,24 +5,18 @@ import {
   createTechnician,
   PASSWORD,
 } from '../../test/factories.js';
-import { sendGet, sendRequest } from '../../test/requests.js';
+import {
+  postLogin,
+  postRefresh,
+  sendGet,
+  sendRequest,
+} from '../../test/requests.js';
 import { clock, setUpTestServer } from '../../test/test-server.js';
 
 setUpTestServer({ TRUST_PROXY: 'true' });
 
 async function createSignedInUser() {
   return createTechnician(await createSphere());
-}
-
-function postLogin(email, password, clientAddress = '127.0.0.1') {
-  return sendRequest('POST', '/auth/login', {
-    json: { email, password },
-    headers: { 'x-forwarded-for': clientAddress },
-  });
-}
-
-function postRefresh({ refreshToken }) {
-  return sendRequest('POST', '/auth/refresh', { json: { refreshToken } });
 }
 
 function repeatConcurrently(count, callback) {

@@ -64,3 +64,18 @@ export function markSphereOffersCancelled(db, sphereId, now) {
       RETURNING sphere_id, event_id`,
   );
 }
+
+/** Cancels the jobs of deactivated technicians, and the offers that no active technician can see. */
+export function markUnstaffedDispatchesCancelled(db, companyId, now) {
+  return queryRows(
+    db,
+    sql`
+      UPDATE dispatches SET state = 'cancelled', cancelled_at = ${now}, version = version + 1
+      WHERE company_id = ${companyId} AND is_open(get_effective_state(state, expires_at, ${now}))
+        AND NOT EXISTS (
+          SELECT FROM users
+          WHERE users.company_id = dispatches.company_id AND deactivated_at IS NULL
+            AND (technician_id IS NULL OR technician_id = users.id))
+      RETURNING sphere_id, event_id, site_id, slot_id, trade`,
+  );
+}

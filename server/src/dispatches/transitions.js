@@ -3,6 +3,7 @@ import { min } from 'date-fns/min';
 import { ApiError, requireRecord } from '../errors.js';
 import { offerToNextCompany } from '../routing/service.js';
 import { lockSphere } from '../spheres/queries.js';
+import { lockActiveUser } from '../users/queries.js';
 import {
   lockCompanyDispatch,
   updateDispatchProgress,
@@ -28,6 +29,10 @@ const TIMESTAMP_KEYS_BY_STATE = {
 
 /** Locks a dispatch and returns it, unless it is cancelled, expired or another technician's. */
 export async function lockActionableDispatch({ db, now }, user, dispatchId) {
+  // Authentication ran before this transaction, so a deactivation can have committed since.
+  if (!(await lockActiveUser(db, user.id))) {
+    throw new ApiError('unauthenticated', `User ${user.id} is deactivated`);
+  }
   const dispatch = await lockCompanyDispatch(db, {
     dispatchId,
     companyId: user.companyId,

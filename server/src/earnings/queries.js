@@ -59,3 +59,31 @@ export function findSphereCalendar(db, sphereId, now) {
       FROM spheres WHERE id = ${sphereId}`,
   );
 }
+
+/** Returns the earning with `earningId`, or those of `sphereId` in `month`. */
+export function findSelectedEarnings(db, { earningId, sphereId, month }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT earnings.id, to_char(earned_at AT TIME ZONE time_zone, 'YYYY-MM-DD') AS earned_on,
+        month, companies.name AS company_name, display_name AS technician_name,
+        email AS technician_email, trade, amount_cents, 'USD' AS currency, state, dispatch_id
+      FROM earnings
+      JOIN spheres ON spheres.id = earnings.sphere_id
+      JOIN users ON users.id = earnings.technician_id
+      JOIN companies ON companies.id = users.company_id
+      WHERE earnings.id = ${earningId} OR (earnings.sphere_id = ${sphereId} AND month = ${month})
+      ORDER BY lower(companies.name), lower(display_name), earned_at`,
+  );
+}
+
+/** Moves those of `earningIds` that are in the state `from` to `to`, and returns their IDs. */
+export async function updateEarningStates(db, earningIds, { from, to }) {
+  const rows = await queryRows(
+    db,
+    sql`
+      UPDATE earnings SET state = ${to} WHERE id = ANY(${earningIds}) AND state = ${from}
+      RETURNING id`,
+  );
+  return rows.map(row => row.id);
+}

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
-import { getCompany } from '../companies/service.js';
+import { getCompany, lockCompanySphere } from '../companies/service.js';
 import { runTransaction } from '../database/pool.js';
 import {
   ApiError,
@@ -57,6 +57,8 @@ export async function offerToNextCompany({ db, now }, event) {
 /** Offers an event to the company that the administrator chose, and returns the dispatch's ID. */
 export function offerToCompany({ pool, clock }, { eventId, companyId }) {
   return runTransaction(pool, async db => {
+    // Locking first keeps activeTechCount valid: a deactivation takes the same lock.
+    const sphere = await lockCompanySphere(db, companyId);
     const company = await getCompany(db, companyId);
     if (company.trade === 'electrical' || company.activeTechCount === 0) {
       throw createInvalidRequestError([
@@ -66,7 +68,6 @@ export function offerToCompany({ pool, clock }, { eventId, companyId }) {
         },
       ]);
     }
-    const sphere = await lockSphere(db, company.sphereId);
     assertSphereActive(sphere.status);
     const event = await findEvent(db, company.sphereId, eventId);
     requireRecord(event, `Event "${eventId}" in sphere ${company.sphereId}`);

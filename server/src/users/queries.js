@@ -1,4 +1,4 @@
-import { queryRow, sql } from '../database/sql.js';
+import { queryRow, queryRows, sql } from '../database/sql.js';
 
 export function findUser(db, userId) {
   return queryRow(
@@ -58,4 +58,34 @@ export async function updateUserProfile(
       phone = CASE WHEN ${phone === undefined} THEN phone ELSE ${phone} END,
       photo_id = CASE WHEN ${photoId === undefined} THEN photo_id ELSE ${photoId} END
     WHERE id = ${userId}`);
+}
+
+export function findSphereUsers(db, sphereId) {
+  return queryRows(
+    db,
+    sql`
+      SELECT users.id, email, display_name, phone, role, companies.name AS company_name,
+        deactivated_at
+      FROM users
+      JOIN companies ON companies.id = users.company_id
+      WHERE sphere_id = ${sphereId}
+      ORDER BY lower(companies.name), lower(display_name)`,
+  );
+}
+
+export function updateDeactivatedAt(db, userId, deactivatedAt) {
+  return queryRow(
+    db,
+    sql`
+      UPDATE users SET deactivated_at = ${deactivatedAt} WHERE id = ${userId}
+      RETURNING id, email, display_name, deactivated_at`,
+  );
+}
+
+/** Delays a deactivation until the transaction ends. Returns undefined when one came first. */
+export function lockActiveUser(db, userId) {
+  return queryRow(
+    db,
+    sql`SELECT id FROM users WHERE id = ${userId} AND deactivated_at IS NULL FOR SHARE`,
+  );
 }

@@ -1,0 +1,26 @@
+import { expect } from 'vitest';
+import { runTransaction } from '../src/database/pool.js';
+import { testServer } from './test-server.js';
+
+async function countBlockedConnections() {
+  const { rowCount } = await testServer.dependencies.pool.query(`
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+  return rowCount;
+}
+
+/**
+ * Forces a race in a known order. While a transaction holds the lock from `acquireLock(db)`, starts
+ * each of `operations` and waits until it blocks. Then releases the lock and returns their promises.
+ */
+export function startBlockedOperations(acquireLock, operations) {
+  return runTransaction(testServer.dependencies.pool, async db => {
+    await acquireLock(db);
+    const promises = [];
+    for (const startOperation of operations) {
+      promises.push(startOperation());
+      await expect.poll(countBlockedConnections).toBe(promises.length);
+    }
+    return promises;
+  });
+}
