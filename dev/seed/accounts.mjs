@@ -1,6 +1,7 @@
 import { logOut, redeemInvitation } from '../../server/src/auth/service.js';
 import { insertCompany } from '../../server/src/companies/queries.js';
 import { createInvitation } from '../../server/src/invitations/service.js';
+import { upsertRate } from '../../server/src/rates/queries.js';
 import { createSphere, getSphere } from '../../server/src/spheres/service.js';
 import { findUser, findUserByEmail } from '../../server/src/users/queries.js';
 import { updateProfile } from '../../server/src/users/service.js';
@@ -11,7 +12,7 @@ import {
   PASSWORD,
   PAYOUT_CENTS_BY_TRADE,
 } from './data/companies.mjs';
-import { assignSeedSphereId, insertPayoutRate, SPHERE_ID } from './queries.mjs';
+import { assignSeedSphereId, SPHERE_ID } from './queries.mjs';
 
 const SPHERE_AGE_DAYS = 180;
 // 555-0100 to 555-0199 are reserved for fiction.
@@ -25,7 +26,7 @@ async function createSphereWithRates(context) {
   });
   await assignSeedSphereId(context.pool, sphere.id);
   for (const [trade, amountCents] of Object.entries(PAYOUT_CENTS_BY_TRADE)) {
-    await insertPayoutRate(context.pool, trade, amountCents);
+    await upsertRate(context.pool, { sphereId: SPHERE_ID, trade, amountCents });
   }
 }
 

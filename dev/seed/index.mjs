@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { importArticles } from '../../server/src/articles/service.js';
 import { expireOffers } from '../../server/src/dispatches/expiry.js';
+import { PARTNER_TRADES } from '../../server/src/schemas.js';
 import { findSpheres } from '../../server/src/spheres/queries.js';
 import {
   canReceiveOffers,
@@ -9,11 +10,7 @@ import {
   getLogin,
 } from './accounts.mjs';
 import { createMovableClock } from './clock.mjs';
-import {
-  LOGINS_BY_TRADE,
-  PARTNER_TRADES,
-  PASSWORD,
-} from './data/companies.mjs';
+import { LOGINS_BY_TRADE, PASSWORD } from './data/companies.mjs';
 import { settleEarnings } from './earnings.mjs';
 import { createHistory } from './history.mjs';
 import { lockSeed, SPHERE_ID } from './queries.mjs';

@@ -58,15 +58,3 @@ export function findRankedEarnings(db) {
       FROM earnings WHERE sphere_id = ${SPHERE_ID}`,
   );
 }
-
-export async function insertPayoutRate(db, trade, amountCents) {
-  await db.query(
-    sql`INSERT INTO payout_rates VALUES (${SPHERE_ID}, ${trade}, ${amountCents})`,
-  );
-}
-
-export async function updateEarningState(db, earningId, state) {
-  await db.query(
-    sql`UPDATE earnings SET state = ${state} WHERE id = ${earningId}`,
-  );
-}

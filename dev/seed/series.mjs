@@ -2,6 +2,7 @@ import { addMinutes, DAY_MINUTES } from './clock.mjs';
 
 const SAMPLE_MINUTES = 4;
 const CHANGED_CYCLE_COUNT = 2;
+const MAX_CHANGED_MINUTES = 8 * 60;
 // A sparkline bucket is 30 minutes wide, so faster cycles would merge into a solid block.
 const SHORT_CYCLE = { periodMinutes: 90, runMinutes: 24 };
 const STEADY_VARIATION = 0.01;
@@ -24,7 +25,11 @@ function scheduleRuns(random, cycle, firstMinute, lastMinute) {
 /** Returns the day's runs: normal cycles at `baselineAmps`, then the change that `kind` names. */
 function buildRuns(random, { signature, kind, baselineAmps, currentAmps }) {
   const changeMinute =
-    DAY_MINUTES - CHANGED_CYCLE_COUNT * signature.periodMinutes;
+    DAY_MINUTES -
+    Math.min(
+      CHANGED_CYCLE_COUNT * signature.periodMinutes,
+      MAX_CHANGED_MINUTES,
+    );
   const normalRuns = scheduleRuns(
     random,
     signature,

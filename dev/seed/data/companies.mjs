@@ -8,8 +8,6 @@ export const PAYOUT_CENTS_BY_TRADE = {
   appliance: 11000,
 };
 
-export const PARTNER_TRADES = Object.keys(PAYOUT_CENTS_BY_TRADE);
-
 export const LOGINS_BY_TRADE = {
   well: { label: 'Well technician', email: 'well@inrush.example' },
   hvac: { label: 'HVAC technician', email: 'hvac@inrush.example' },
