@@ -12,6 +12,7 @@ import { createErrorHandler, sendError } from './http/error-handler.js';
 import { createOutcomeRoutes } from './outcomes/routes.js';
 import { createPhotoRoutes } from './photos/routes.js';
 import { createPulseRoutes } from './pulse/routes.js';
+import { createPushRoutes } from './push/routes.js';
 import { createSiteRoutes } from './sites/routes.js';
 import { createUserRoutes } from './users/routes.js';
 
@@ -39,6 +40,7 @@ export function createApp(dependencies) {
   app.route('/', createPulseRoutes(dependencies));
   app.route('/', createEarningRoutes(dependencies));
   app.route('/', createCompanyRoutes(dependencies));
+  app.route('/', createPushRoutes(dependencies));
 
   app.notFound(c =>
     sendError(

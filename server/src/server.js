@@ -4,6 +4,7 @@ import https from 'node:https';
 import { format as formatUrl } from 'node:url';
 import { createAdaptorServer } from '@hono/node-server';
 import { createApp } from './app.js';
+import { startPushServer } from './push/server.js';
 
 async function readTlsOptions({ tlsCertFile, tlsKeyFile }) {
   return {
@@ -15,14 +16,25 @@ async function readTlsOptions({ tlsCertFile, tlsKeyFile }) {
   };
 }
 
-/** Listens on the configured address and returns `{ url, stop }`. `stop` drains open requests. */
-export async function startServer(dependencies) {
+/**
+ * Listens on the configured address and returns `{ url, stop }`.
+ * `stop` drains open requests and closes push sockets.
+ */
+export async function startServer(dependencies, { pushTimings } = {}) {
   const { config } = dependencies;
+  const tlsOptions = config.tlsCertFile && (await readTlsOptions(config));
+  const pushServer = await startPushServer(dependencies, pushTimings);
   const server = createAdaptorServer({
-    fetch: createApp(dependencies).fetch,
-    ...(config.tlsCertFile && (await readTlsOptions(config))),
+    fetch: createApp({ ...dependencies, pushServer }).fetch,
+    websocket: { server: pushServer.webSocketServer },
+    ...tlsOptions,
   });
-  await once(server.listen(config.port, config.host), 'listening');
+  try {
+    await once(server.listen(config.port, config.host), 'listening');
+  } catch (error) {
+    await pushServer.stop();
+    throw error;
+  }
 
   return {
     url: formatUrl({
@@ -30,6 +42,6 @@ export async function startServer(dependencies) {
       hostname: config.host,
       port: server.address().port,
     }),
-    stop: () => once(server.close(), 'close'),
+    stop: () => Promise.all([once(server.close(), 'close'), pushServer.stop()]),
   };
 }

@@ -17,7 +17,7 @@ const errorSchema = nameSchema(
 export const NO_AUTHENTICATION = [];
 export const API_KEY_AUTHENTICATION = [{ apiKey: [] }];
 
-function describeJson(description, schema) {
+export function describeJson(description, schema) {
   return {
     description,
     content: { 'application/json': { schema: resolver(schema) } },
