@@ -83,6 +83,18 @@ export async function createElectrician(sphere) {
   );
 }
 
+/** Returns the only electrician of a new sphere. */
+export async function createHubElectrician() {
+  return createElectrician(await createSphere());
+}
+
+export function createColleague(electrician, overrides) {
+  return createUser(
+    { id: electrician.companyId, trade: 'electrical' },
+    overrides,
+  );
+}
+
 /** Advances the clock by `duration` and replaces the expired tokens of `users`. */
 export async function advanceClock(duration, ...users) {
   clock.advanceBy(duration);

@@ -123,10 +123,43 @@ export async function insertSitePhotos(db, siteId, photoIds) {
     ON CONFLICT DO NOTHING`);
 }
 
+/** `created_at` orders the list, so it increases even when this request read the clock earlier. */
 export async function insertRevision(db, { previousSite, user, now }) {
   await db.query(sql`
     INSERT INTO site_revisions (site_id, revision_number, created_by, created_at, previous_site)
     VALUES (
-      ${previousSite.id}, ${previousSite.revisionCount + 1}, ${user.id}, ${now},
+      ${previousSite.id}, ${previousSite.revisionCount + 1}, ${user.id},
+      GREATEST(${now}, (
+        SELECT max(created_at) + interval '1 millisecond'
+        FROM site_revisions WHERE site_id = ${previousSite.id})),
       ${JSON.stringify(previousSite)})`);
+}
+
+export function findPanelSite(db, companyId, panelId) {
+  return queryRow(
+    db,
+    sql`
+      SELECT site_id FROM panels
+      JOIN sites ON sites.id = panels.site_id
+      WHERE panels.id = ${panelId} AND company_id = ${companyId}`,
+  );
+}
+
+export function findSlotSite(db, companyId, slotId) {
+  return queryRow(
+    db,
+    sql`
+      SELECT site_id FROM slots
+      JOIN panels ON panels.id = slots.panel_id
+      JOIN sites ON sites.id = panels.site_id
+      WHERE slots.id = ${slotId} AND company_id = ${companyId}`,
+  );
+}
+
+/** Deletes a site with its panels, slots and events. Returns false when it has a dispatch. */
+export async function deleteUndispatchedSite(db, siteId) {
+  const { rowCount } = await db.query(sql`
+    DELETE FROM sites
+    WHERE id = ${siteId} AND NOT EXISTS (SELECT FROM dispatches WHERE site_id = sites.id)`);
+  return rowCount === 1;
 }

@@ -1,18 +1,94 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
 import { describeOperation } from '../http/openapi.js';
+import { pageQuerySchema } from '../http/pagination.js';
 import { validateJsonBody, validateRequest } from '../http/validation.js';
 import {
   requireIdempotencyKey,
   respondIdempotently,
 } from '../idempotency/http.js';
 import { idParamSchema } from '../schemas.js';
-import { handoffInputSchema, siteInputSchema, siteSchema } from './schemas.js';
-import { handOffSite, saveSite } from './service.js';
+import {
+  revisionPageSchema,
+  sitePageSchema,
+  siteQuerySchema,
+} from './list-schemas.js';
+import { getRevisionPage, getSitePage } from './lists.js';
+import {
+  deletePanel,
+  deleteSlot,
+  savePanel,
+  saveSlot,
+} from './panel-service.js';
+import {
+  handoffInputSchema,
+  panelInputSchema,
+  siteInputSchema,
+  siteSchema,
+  slotInputSchema,
+} from './schemas.js';
+import { deleteSite, getSite, handOffSite, saveSite } from './service.js';
 
 export function createSiteRoutes(dependencies) {
+  const { pool } = dependencies;
   const routes = new Hono();
   const requireElectrician = requireUser(dependencies, 'hub_electrician');
+  const validateId = validateRequest('param', idParamSchema);
+  const writeMiddleware = [
+    requireElectrician,
+    requireIdempotencyKey,
+    validateId,
+  ];
+
+  function respondToWrite(c, serviceFunction) {
+    const { id } = c.req.valid('param');
+    return respondIdempotently(c, dependencies, transaction =>
+      serviceFunction(transaction, c.get('user'), id, c.req.valid('json')),
+    );
+  }
+
+  routes.get(
+    '/sites',
+    describeOperation({
+      operationId: 'listSites',
+      summary: "List the company's sites, most recently saved first",
+      responseSchema: sitePageSchema,
+    }),
+    requireElectrician,
+    validateRequest('query', siteQuerySchema),
+    async c =>
+      c.json(await getSitePage(pool, c.get('user'), c.req.valid('query'))),
+  );
+
+  routes.get(
+    '/sites/:id',
+    describeOperation({
+      operationId: 'getSite',
+      summary: 'Get a site with its panels, slots and equipment',
+      responseSchema: siteSchema,
+    }),
+    requireElectrician,
+    validateId,
+    async c =>
+      c.json(await getSite(pool, c.get('user'), c.req.valid('param').id)),
+  );
+
+  routes.get(
+    '/sites/:id/revisions',
+    describeOperation({
+      operationId: 'listSiteRevisions',
+      summary: 'List the edits made after handoff, newest first',
+      responseSchema: revisionPageSchema,
+    }),
+    requireElectrician,
+    validateId,
+    validateRequest('query', pageQuerySchema),
+    async c => {
+      const { id } = c.req.valid('param');
+      const query = c.req.valid('query');
+      return c.json(await getRevisionPage(pool, c.get('user'), id, query));
+    },
+  );
 
   routes.put(
     '/sites/:id',
@@ -21,19 +97,20 @@ export function createSiteRoutes(dependencies) {
       summary: 'Create or replace a whole site',
       responseSchema: siteSchema,
     }),
-    requireElectrician,
-    requireIdempotencyKey,
-    validateRequest('param', idParamSchema),
+    ...writeMiddleware,
     ...validateJsonBody(siteInputSchema),
-    c =>
-      respondIdempotently(c, dependencies, transaction =>
-        saveSite(
-          transaction,
-          c.get('user'),
-          c.req.valid('param').id,
-          c.req.valid('json'),
-        ),
-      ),
+    c => respondToWrite(c, saveSite),
+  );
+
+  routes.delete(
+    '/sites/:id',
+    describeOperation({
+      operationId: 'deleteSite',
+      summary: 'Delete a draft site and return its last state',
+      responseSchema: siteSchema,
+    }),
+    ...writeMiddleware,
+    c => respondToWrite(c, deleteSite),
   );
 
   routes.post(
@@ -43,19 +120,55 @@ export function createSiteRoutes(dependencies) {
       summary: 'Hand a site off, so that its events create dispatches',
       responseSchema: siteSchema,
     }),
-    requireElectrician,
-    requireIdempotencyKey,
-    validateRequest('param', idParamSchema),
+    ...writeMiddleware,
     ...validateJsonBody(handoffInputSchema),
-    c =>
-      respondIdempotently(c, dependencies, transaction =>
-        handOffSite(
-          transaction,
-          c.get('user'),
-          c.req.valid('param').id,
-          c.req.valid('json'),
-        ),
-      ),
+    c => respondToWrite(c, handOffSite),
+  );
+
+  routes.put(
+    '/panels/:id',
+    describeOperation({
+      operationId: 'savePanel',
+      summary: 'Create or replace a panel with its slots',
+      responseSchema: siteSchema,
+    }),
+    ...writeMiddleware,
+    ...validateJsonBody(panelInputSchema),
+    c => respondToWrite(c, savePanel),
+  );
+
+  routes.delete(
+    '/panels/:id',
+    describeOperation({
+      operationId: 'deletePanel',
+      summary: 'Delete a panel before handoff',
+      responseSchema: siteSchema,
+    }),
+    ...writeMiddleware,
+    c => respondToWrite(c, deletePanel),
+  );
+
+  routes.put(
+    '/slots/:id',
+    describeOperation({
+      operationId: 'saveSlot',
+      summary: 'Create, replace or move a slot',
+      responseSchema: siteSchema,
+    }),
+    ...writeMiddleware,
+    ...validateJsonBody(slotInputSchema),
+    c => respondToWrite(c, saveSlot),
+  );
+
+  routes.delete(
+    '/slots/:id',
+    describeOperation({
+      operationId: 'deleteSlot',
+      summary: 'Delete a slot before handoff',
+      responseSchema: siteSchema,
+    }),
+    ...writeMiddleware,
+    c => respondToWrite(c, deleteSlot),
   );
 
   return routes;

@@ -1,7 +1,7 @@
 import { ApiError } from '../errors.js';
 
 /** Returns every slot of `panels` with its panel and its path in the request. */
-function flattenSlots(panels) {
+export function flattenSlots(panels) {
   return panels.flatMap((panel, panelIndex) =>
     panel.slots.map((slot, slotIndex) => ({
       panel,

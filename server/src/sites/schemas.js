@@ -10,7 +10,7 @@ import {
   uuidSchema,
 } from '../schemas.js';
 
-const MAX_PANEL_COUNT = 6;
+export const MAX_PANEL_COUNT = 6;
 const MAX_SLOT_NUMBER = 84;
 const MAX_VERSION = 2 ** 31 - 1;
 const EQUIPMENT_TYPES = [
@@ -24,47 +24,69 @@ const EQUIPMENT_TYPES = [
 
 const ratingAmpsSchema = createIntegerSchema(10, 1200);
 
+/** Stores empty text as null, so that a form which sends "" for null changes nothing. */
+function createOptionalTextSchema(maxLength) {
+  return v.nullish(
+    v.pipe(
+      createTextSchema(0, maxLength),
+      v.transform(text => text || null),
+    ),
+    null,
+  );
+}
+
 export const equipmentSchema = nameSchema(
   'Equipment',
   v.object({
     type: v.picklist(EQUIPMENT_TYPES),
     make: createTextSchema(0, 60),
     model: createTextSchema(0, 60),
-    serial: v.nullish(createTextSchema(0, 120), null),
+    serial: createOptionalTextSchema(120),
     photoIds: photoIdsSchema,
   }),
 );
 
+const slotEntries = {
+  slotNumber: createIntegerSchema(1, MAX_SLOT_NUMBER),
+  breakerAmps: ratingAmpsSchema,
+  poles: v.picklist([1, 2]),
+  label: createTextSchema(0, 60),
+  sensorId: v.nullish(createTextSchema(1, 120), null),
+  equipment: v.nullish(equipmentSchema, null),
+};
+
+const secondPoleCheck = v.forward(
+  v.check(
+    slot => slot.poles === 1 || slot.slotNumber + 2 <= MAX_SLOT_NUMBER,
+    `must be at most ${MAX_SLOT_NUMBER - 2} when poles is 2`,
+  ),
+  ['slotNumber'],
+);
+
 const slotSchema = nameSchema(
   'Slot',
-  v.pipe(
-    v.object({
-      id: uuidSchema,
-      slotNumber: createIntegerSchema(1, MAX_SLOT_NUMBER),
-      breakerAmps: ratingAmpsSchema,
-      poles: v.picklist([1, 2]),
-      label: createTextSchema(0, 60),
-      sensorId: v.nullish(createTextSchema(1, 120), null),
-      equipment: v.nullish(equipmentSchema, null),
-    }),
-    v.forward(
-      v.check(
-        slot => slot.poles === 1 || slot.slotNumber + 2 <= MAX_SLOT_NUMBER,
-        `must be at most ${MAX_SLOT_NUMBER - 2} when poles is 2`,
-      ),
-      ['slotNumber'],
-    ),
-  ),
+  v.pipe(v.object({ id: uuidSchema, ...slotEntries }), secondPoleCheck),
 );
+
+export const slotInputSchema = nameSchema(
+  'SlotInput',
+  v.pipe(v.object({ panelId: uuidSchema, ...slotEntries }), secondPoleCheck),
+);
+
+const panelEntries = {
+  name: createTextSchema(1, 60),
+  mainAmps: ratingAmpsSchema,
+  slots: v.pipe(v.array(slotSchema), v.maxLength(MAX_SLOT_NUMBER)),
+};
 
 const panelSchema = nameSchema(
   'Panel',
-  v.object({
-    id: uuidSchema,
-    name: createTextSchema(1, 60),
-    mainAmps: ratingAmpsSchema,
-    slots: v.pipe(v.array(slotSchema), v.maxLength(MAX_SLOT_NUMBER)),
-  }),
+  v.object({ id: uuidSchema, ...panelEntries }),
+);
+
+export const panelInputSchema = nameSchema(
+  'PanelInput',
+  v.object({ siteId: uuidSchema, ...panelEntries }),
 );
 
 export const siteContentSchema = v.object({
@@ -73,7 +95,7 @@ export const siteContentSchema = v.object({
   lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
   customerFirstName: createTextSchema(1, 60),
-  accessNotes: v.nullish(createTextSchema(0, 1000), null),
+  accessNotes: createOptionalTextSchema(1000),
   panels: v.pipe(v.array(panelSchema), v.maxLength(MAX_PANEL_COUNT)),
 });
 

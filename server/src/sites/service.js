@@ -7,6 +7,7 @@ import {
   requireRecord,
 } from '../errors.js';
 import { reservePhotoIds } from '../photos/service.js';
+import { lockSphere } from '../spheres/queries.js';
 import * as queries from './queries.js';
 import {
   assertNothingRemoved,
@@ -16,14 +17,25 @@ import {
 } from './rules.js';
 import { siteContentSchema } from './schemas.js';
 
-/** Locks `siteId` and returns its site, or undefined for an unused ID. Another company's is a 404. */
-async function lockSite(db, user, siteId) {
-  await queries.lockSiteId(db, siteId);
+/** Returns a site, or undefined for an unused ID. Another company's is a 404. */
+async function findCompanySite(db, user, siteId) {
   const site = await queries.findSite(db, siteId);
   if (site && site.companyId !== user.companyId) {
     throw new ApiError('not_found', `Site ${siteId} was not found`);
   }
   return site;
+}
+
+export async function getSite(db, user, siteId) {
+  return requireRecord(
+    await findCompanySite(db, user, siteId),
+    `Site ${siteId}`,
+  );
+}
+
+export async function lockExistingSite(db, user, siteId) {
+  await queries.lockSiteId(db, siteId);
+  return getSite(db, user, siteId);
 }
 
 /** Returns only the editable fields of `site`, with slots in stored order. */
@@ -79,7 +91,8 @@ export async function saveSite(
   siteId,
   { baseVersion, ...content },
 ) {
-  const previousSite = await lockSite(db, user, siteId);
+  await queries.lockSiteId(db, siteId);
+  const previousSite = await findCompanySite(db, user, siteId);
   assertPanelsValid(content.panels);
 
   if (previousSite) {
@@ -113,10 +126,7 @@ export async function saveSite(
 }
 
 export async function handOffSite({ db, now }, user, siteId, { occurredAt }) {
-  const site = requireRecord(
-    await lockSite(db, user, siteId),
-    `Site ${siteId}`,
-  );
+  const site = await lockExistingSite(db, user, siteId);
   if (site.state === 'handed_off') {
     return site;
   }
@@ -127,4 +137,21 @@ export async function handOffSite({ db, now }, user, siteId, { occurredAt }) {
     now,
   });
   return queries.findSite(db, siteId);
+}
+
+/** Deletes a draft site and returns its last state. */
+export async function deleteSite({ db }, user, siteId) {
+  // No dispatch can be created for the site while this transaction holds the sphere's lock.
+  await lockSphere(db, user.sphereId);
+  const site = await lockExistingSite(db, user, siteId);
+  if (site.state !== 'draft') {
+    throw new ApiError(
+      'deletion_not_allowed',
+      `Site ${siteId} is ${site.state}; only a draft can be deleted`,
+    );
+  }
+  if (!(await queries.deleteUndispatchedSite(db, siteId))) {
+    throw new ApiError('deletion_not_allowed', `Site ${siteId} has a dispatch`);
+  }
+  return site;
 }

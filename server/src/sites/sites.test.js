@@ -1,24 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import {
-  createElectrician,
+  createColleague,
   createHandedOffSite,
+  createHubElectrician,
   createSite,
-  createSphere,
-  createUser,
 } from '../../test/factories.js';
 import { buildSite, buildSlot } from '../../test/payloads.js';
 import { postHandoff, putSite } from '../../test/requests.js';
 import { countRows, setUpTestServer } from '../../test/test-server.js';
 
 setUpTestServer();
-
-async function createHubElectrician() {
-  return createElectrician(await createSphere());
-}
-
-function createColleague(electrician) {
-  return createUser({ id: electrician.companyId, trade: 'electrical' });
-}
 
 describe('PUT /sites/:id', () => {
   test.each([
