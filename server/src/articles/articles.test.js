@@ -79,6 +79,14 @@ describe('parsing', () => {
     );
   });
 
+  test('reads no-break spaces as spaces', () => {
+    const source = buildSource({ body: '## First step' });
+
+    expect(parseSource(source.replaceAll(' ', '\u00A0'))).toEqual(
+      parseSource(source),
+    );
+  });
+
   test.each([
     [200, 1],
     [201, 2],

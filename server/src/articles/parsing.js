@@ -68,7 +68,10 @@ export function parseArticle(fileName, bytes) {
     slugSchema,
     path.parse(fileName).name,
   );
-  const text = decodeText(fileName, bytes).trimStart();
+  // Pasted text has no-break spaces, which neither YAML nor Markdown accepts as separators.
+  const text = decodeText(fileName, bytes)
+    .replaceAll('\u00A0', ' ')
+    .trimStart();
   const { data, content } = splitFrontMatter(fileName, text);
   const frontMatter = validateField(
     fileName,
