@@ -1,0 +1,137 @@
+import axios from 'axios';
+import { ApiError, createResponseError, isApiResponse } from './errors';
+
+/**
+ * Returns the app's only HTTP client. Its requests resolve with the response body and reject
+ * with an ApiError. Tokens stay in this closure, never in the store.
+ */
+export function createApiClient({
+  baseUrl,
+  timeoutMs,
+  onServerResponse,
+  onNetworkError,
+  onSphereStatus,
+  onTokensRefreshed,
+  onSessionExpired,
+}) {
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: timeoutMs,
+    responseType: 'json',
+    validateStatus: null,
+    // A truncated body must fail instead of resolving as a string.
+    transitional: { silentJSONParsing: false },
+  });
+  let currentSession = null;
+
+  function throwNetworkError(message) {
+    onNetworkError();
+    throw new ApiError('network_error', message);
+  }
+
+  http.interceptors.response.use(
+    response => {
+      if (!isApiResponse(response)) {
+        throwNetworkError(
+          `The response with status ${response.status} is not from the API`,
+        );
+      }
+      onServerResponse(Date.parse(response.headers.date));
+      if (response.status >= 400) {
+        throw createResponseError(response);
+      }
+      return response.data;
+    },
+    error => {
+      if (axios.isCancel(error)) {
+        throw new ApiError('aborted', 'The session ended during the request');
+      }
+      throwNetworkError(error.message);
+    },
+  );
+
+  async function sendInSession(session, config) {
+    try {
+      const body = await http.request({
+        ...config,
+        signal: session.abortController.signal,
+        headers: {
+          ...config.headers,
+          Authorization: `Bearer ${session.tokens.accessToken}`,
+        },
+      });
+      onSphereStatus('active');
+      return body;
+    } catch (error) {
+      if (error.code === 'sphere_suspended') {
+        onSphereStatus('suspended');
+      }
+      throw error;
+    }
+  }
+
+  async function refreshTokens(session) {
+    const { accessToken, refreshToken } = await sendInSession(session, {
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken: session.tokens.refreshToken },
+    });
+    // Using a pair revokes the older ones, so it is stored before its first use.
+    await onTokensRefreshed({ accessToken, refreshToken });
+    session.tokens = { accessToken, refreshToken };
+  }
+
+  async function refreshAndResend(session, config, rejectedTokens) {
+    try {
+      if (session.tokens === rejectedTokens) {
+        session.pendingRefresh ??= refreshTokens(session).finally(() => {
+          session.pendingRefresh = null;
+        });
+        await session.pendingRefresh;
+      }
+      return await sendInSession(session, config);
+    } catch (error) {
+      if (error.status === 401 && session === currentSession) {
+        await onSessionExpired();
+      }
+      throw error;
+    }
+  }
+
+  return {
+    /** Sends an authenticated request. A 401 causes one refresh, shared by concurrent requests. */
+    async sendRequest(config) {
+      const session = currentSession;
+      if (!session) {
+        throw new ApiError('aborted', 'No user is signed in');
+      }
+      const { tokens } = session;
+      try {
+        return await sendInSession(session, config);
+      } catch (error) {
+        if (error.status !== 401) {
+          throw error;
+        }
+        return refreshAndResend(session, config, tokens);
+      }
+    },
+
+    sendPublicRequest: config => http.request(config),
+
+    startSession(tokens) {
+      currentSession = {
+        tokens,
+        abortController: new AbortController(),
+        pendingRefresh: null,
+      };
+    },
+
+    /** Aborts the requests in flight and returns the session's tokens, if there was one. */
+    endSession() {
+      const session = currentSession;
+      currentSession = null;
+      session?.abortController.abort();
+      return session?.tokens;
+    },
+  };
+}
