@@ -26,6 +26,7 @@ const DEVICE_LIBRARY_IMPORTS = {
     'react-native-config',
     'react-native-image-picker',
     'react-native-keychain',
+    'react-native-localize',
     'react-native-maps',
     'react-native-permissions',
     'react-native-vision-camera*',
@@ -59,8 +60,16 @@ function restrictImports(files, patterns) {
 module.exports = [
   { ignores: ['android/', 'ios/', 'server/', 'build/', '**/*.d.ts'] },
   ...reactNativeConfig,
-  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
-  { files: ['specs/**'], languageOptions: { parser: hermesParser } },
+  {
+    languageOptions: { globals: { performance: 'readonly' } },
+    rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  {
+    files: ['specs/**'],
+    languageOptions: { parser: hermesParser },
+    // The rule calls context.getScope, which ESLint 9 removed.
+    rules: { 'ft-flow/use-flow-type': 'off' },
+  },
   {
     files: [
       '**/*.mjs',

@@ -1,5 +1,4 @@
 /** @flow strict-local */
-/* eslint ft-flow/use-flow-type: off -- The rule calls context.getScope, which ESLint 9 removed. */
 
 import type { CodegenTypes, TurboModule } from 'react-native';
 import { TurboModuleRegistry } from 'react-native';

@@ -1,6 +1,8 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CameraView from './CameraView';
 import { loadConfig } from './config';
 import HtmlView from './HtmlView';
+import { locale } from './locale';
 import { location } from './location';
 import { maps } from './maps';
 import { network } from './network';
@@ -25,12 +27,14 @@ export function createNativePlatform() {
     tokenStorage,
     network,
     permissions,
+    locale,
     location,
     photoFiles,
     photoLibrary,
     camera: { CameraView, ScannerView },
     maps,
     HtmlView,
+    SafeAreaProvider,
     splash,
     pushGateway: createPushGateway(config.apiUrl),
   };

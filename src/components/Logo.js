@@ -1,0 +1,22 @@
+import Svg, { G, Path } from 'react-native-svg';
+import { useColors } from '../theme';
+
+const Logo = ({ size = 64, color = 'primary' }) => {
+  const colors = useColors();
+
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
+      <G
+        fill="none"
+        strokeWidth={5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Path d="M28 55l8-34 6 20 4-8h14" stroke={colors[color]} />
+        <Path d="M4 33h8l7-25 9 47" stroke={colors.logoSpark} />
+      </G>
+    </Svg>
+  );
+};
+
+export default Logo;

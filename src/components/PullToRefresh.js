@@ -1,0 +1,20 @@
+import { RefreshControl } from 'react-native';
+import { useColors } from '../theme';
+
+/** `request` comes from `useRequest`. ScrollView passes its content through the remaining props. */
+const PullToRefresh = ({ request, ...props }) => {
+  const colors = useColors();
+
+  return (
+    <RefreshControl
+      refreshing={request.isRefreshing}
+      onRefresh={request.refresh}
+      tintColor={colors.inputBorder}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+      {...props}
+    />
+  );
+};
+
+export default PullToRefresh;

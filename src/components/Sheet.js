@@ -1,0 +1,58 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { makeStyles, radii, spacing } from '../theme';
+import Text from './Text';
+
+/** A bottom sheet that is open while it is mounted. Dismissing it calls `onClose`. */
+const Sheet = ({ title, detail, onClose, children }) => {
+  const styles = useStyles();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    sheetRef.current.show();
+  }, []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={onClose}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View>
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          {Boolean(detail) && <Text color="textMuted">{detail}</Text>}
+        </View>
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  indicator: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+}));
+
+export default Sheet;

@@ -1,0 +1,46 @@
+import { getIn, useFormik, useFormikContext } from 'formik';
+import { useRef } from 'react';
+import * as v from 'valibot';
+import { getFieldErrors } from '../domain/validation';
+
+/**
+ * Returns a Formik form that validates with the valibot `schema`; its `errors` are keyed by dot
+ * path. `onSubmit` receives the parsed values, and its rejection becomes the form's `submitError`.
+ */
+export function useForm({ schema, initialValues, onSubmit }) {
+  const isSubmittingRef = useRef(false);
+
+  const form = useFormik({
+    initialValues,
+    validate: values => getFieldErrors(schema, values),
+    onSubmit: async (values, { setStatus }) => {
+      setStatus(undefined);
+      try {
+        await onSubmit(v.parse(schema, values));
+      } catch (error) {
+        setStatus(error);
+      }
+    },
+  });
+
+  // The return key and the button can both submit, and Formik does not prevent overlap.
+  const submitForm = async () => {
+    if (!isSubmittingRef.current) {
+      isSubmittingRef.current = true;
+      await form.submitForm();
+      isSubmittingRef.current = false;
+    }
+  };
+
+  return { ...form, submitForm, submitError: form.status };
+}
+
+/** Returns the value of the field at the dot path `name`, and its error once a submit was attempted. */
+export function useFormField(name) {
+  const { values, errors, submitCount, setFieldValue } = useFormikContext();
+  return {
+    value: getIn(values, name),
+    error: submitCount > 0 ? errors[name] : undefined,
+    setValue: value => setFieldValue(name, value),
+  };
+}

@@ -1,0 +1,46 @@
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { getErrorMessage } from '../domain/errorMessages';
+import { jobCancelled } from '../store/dispatches';
+import { entryConfirmed, entryRejected } from '../store/outbox';
+import { formatMoney } from '../utils/formatNumbers';
+import { showErrorToast, showToast } from '../utils/toasts';
+
+const LISTENERS = [
+  {
+    predicate: action =>
+      entryConfirmed.match(action) && action.payload.entry.type === 'outcome',
+    effect: ({ payload: { entry, response } }) =>
+      showToast({
+        title: 'Outcome submitted',
+        detail: `${formatMoney(response.earning.amountCents)} pending for ${entry.subjectName}`,
+      }),
+  },
+  {
+    actionCreator: entryRejected,
+    effect: ({ payload }) => showErrorToast(payload),
+  },
+  {
+    actionCreator: jobCancelled,
+    effect: ({ payload: job }) =>
+      showToast({
+        ...getErrorMessage('dispatch_cancelled'),
+        detail: job.slot.label,
+        tone: 'danger',
+        icon: 'cancel',
+      }),
+  },
+];
+
+/** Tells the user what background sync learns, whichever screen is open. */
+export function useSyncToasts() {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    const unsubscribeFunctions = LISTENERS.map(listener =>
+      dispatch(addListener(listener)),
+    );
+    return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  }, [dispatch]);
+}

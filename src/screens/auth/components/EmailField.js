@@ -1,0 +1,17 @@
+import FormTextField from '../../../components/form/FormTextField';
+
+const EmailField = ({ nextFieldRef }) => (
+  <FormTextField
+    name="email"
+    label="E-mail"
+    inputMode="email"
+    autoCapitalize="none"
+    autoCorrect={false}
+    autoComplete="username"
+    enterKeyHint="next"
+    submitBehavior="submit"
+    onSubmitEditing={() => nextFieldRef.current.focus()}
+  />
+);
+
+export default EmailField;

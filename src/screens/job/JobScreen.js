@@ -1,0 +1,107 @@
+import { useSelector } from 'react-redux';
+import Card from '../../components/Card';
+import Header from '../../components/Header';
+import LoadingState from '../../components/LoadingState';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
+import OutcomeDetails from '../../containers/OutcomeDetails';
+import { hasDetail, isInQueue, isOverdueOffer } from '../../domain/dispatches';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRequest } from '../../hooks/useRequest';
+import { fetchJob, selectJob } from '../../store/dispatches';
+import { selectUser } from '../../store/session';
+import { formatShortMoney } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
+import { formatRecentTime } from '../../utils/formatTime';
+import EarlierWork from './components/EarlierWork';
+import EquipmentCard from './components/EquipmentCard';
+import EvidenceCard from './components/EvidenceCard';
+import JobActions from './components/JobActions';
+import JobHeader from './components/JobHeader';
+import JobStatusNotice from './components/JobStatusNotice';
+import SiteCard from './components/SiteCard';
+import UnsentNotice from './components/UnsentNotice';
+
+const TRAVEL_STATES = ['accepted', 'en_route'];
+
+/** Returns the cached dispatch. An offer turns expired on time, without a request. */
+function useJob(dispatchId) {
+  const job = useSelector(state => selectJob(state, dispatchId));
+  const isOverdue = useClockValue(
+    now => job !== undefined && isOverdueOffer(job, now),
+  );
+  return isOverdue ? { ...job, state: 'expired' } : job;
+}
+
+const JobDetails = ({ job, isSiteFirst }) => (
+  <>
+    {job.outcome && (
+      <Section
+        title="Your outcome"
+        detail={joinDetails(
+          formatRecentTime(job.completedAt),
+          formatShortMoney(job.payoutCents),
+        )}
+      >
+        <Card>
+          <OutcomeDetails outcome={job.outcome} />
+        </Card>
+      </Section>
+    )}
+    {isSiteFirst && <SiteCard site={job.site} />}
+    <EvidenceCard job={job} />
+    {!isSiteFirst && (
+      <Section title="Site">
+        <SiteCard site={job.site} />
+      </Section>
+    )}
+    <Section title="Equipment">
+      <EquipmentCard job={job} />
+    </Section>
+    {job.previousOutcomes.length > 0 && (
+      <EarlierWork outcomes={job.previousOutcomes} />
+    )}
+  </>
+);
+
+const JobScreen = ({ navigation, route }) => {
+  const { dispatchId } = route.params;
+  const user = useSelector(selectUser);
+  const job = useJob(dispatchId);
+  const request = useRequest(fetchJob, dispatchId);
+
+  if (!job) {
+    return (
+      <Screen header={<Header title="Job" onBack={navigation.goBack} />}>
+        <ScrollContent>
+          <LoadingState request={request} hasBody />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const isActionable = user.role === 'technician' && isInQueue(job, user);
+
+  return (
+    <Screen
+      header={<JobHeader job={job} isActionable={isActionable} />}
+      footer={isActionable && <JobActions job={job} />}
+    >
+      <ScrollContent request={request}>
+        <UnsentNotice job={job} request={request} />
+        <JobStatusNotice job={job} />
+        {hasDetail(job) ? (
+          <JobDetails
+            job={job}
+            isSiteFirst={isActionable && TRAVEL_STATES.includes(job.state)}
+          />
+        ) : (
+          <LoadingState request={request} hasBody />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default JobScreen;
