@@ -12,7 +12,11 @@ const ES_MODULE_PACKAGES = [
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/dev/jestSetup.js'],
   modulePathIgnorePatterns: ['<rootDir>/server/'],
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
@@ -25,6 +29,13 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev}/**/*.test.js'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      testMatch: ['<rootDir>/e2e/**/*.test.js'],
+      globalSetup: '<rootDir>/e2e/support/jestGlobalSetup.js',
+      globalTeardown: '<rootDir>/e2e/support/jestGlobalTeardown.js',
     },
   ],
 };

@@ -1,0 +1,111 @@
+import { createDispatch, createTechnician } from '../support/fixtures';
+import {
+  findField,
+  pressControl,
+  signIn,
+  takePhoto,
+  test,
+} from '../support/phonePage';
+import {
+  captureScreen,
+  cutNetwork,
+  rewriteResponses,
+  signInAsSeedUser,
+  stallRequests,
+  waitForPrefetch,
+} from './capture';
+
+async function openTraining(page) {
+  await pressControl(page, 'Profile');
+  await pressControl(page, 'Training');
+}
+
+test('pulse, earnings and network', async ({ page }) => {
+  await signInAsSeedUser(page, 'well');
+  await pressControl(page, 'Pulse', 'tab');
+  await captureScreen(page, 'pulse-30-days');
+  await pressControl(page, 'How Pulse works');
+  await captureScreen(page, 'pulse-formulas');
+  await pressControl(page, 'Done');
+  await pressControl(page, 'Earnings', 'tab');
+  await captureScreen(page, 'earnings');
+  await pressControl(page, /\$\d/);
+  await captureScreen(page, 'job-completed');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Network', 'tab');
+  await captureScreen(page, 'network');
+
+  await cutNetwork(page);
+  await pressControl(page, /Well/, 'radio');
+  await captureScreen(page, 'network-trade-offline');
+  await pressControl(page, 'Pulse', 'tab');
+  await pressControl(page, '90 days', 'radio');
+  await captureScreen(page, 'pulse-90-days-offline');
+});
+
+test('earnings: next page', async ({ page }) => {
+  await signInAsSeedUser(page, 'well', {
+    addRoutes: async () => {
+      await rewriteResponses(page, '**/api/earnings', list => ({
+        ...list,
+        items: list.items.slice(0, 3),
+        nextCursor: 'next',
+      }));
+      await stallRequests(page, /cursor=next/);
+    },
+  });
+  await pressControl(page, 'Earnings', 'tab');
+  await captureScreen(page, 'earnings-next-page', { height: 844 });
+});
+
+test('a new technician', async ({ page }) => {
+  const technician = await createTechnician();
+  await signIn(page, technician, { permissions: { notifications: 'blocked' } });
+  await pressControl(page, 'Pulse', 'tab');
+  await captureScreen(page, 'pulse-no-history');
+  await pressControl(page, 'Earnings', 'tab');
+  await captureScreen(page, 'earnings-empty');
+  await pressControl(page, 'Network', 'tab');
+  await pressControl(page, /HVAC/, 'radio');
+  await captureScreen(page, 'network-no-match');
+  await createDispatch(technician, { state: 'completed' });
+  await pressControl(page, 'Pulse', 'tab');
+  await captureScreen(page, 'pulse-fewer-than-3-jobs');
+
+  await pressControl(page, 'Profile');
+  await pressControl(page, 'Edit');
+  await captureScreen(page, 'profile-editing');
+  await takePhoto(page);
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'profile-photo-notifications-denied');
+});
+
+test('profile and training', async ({ page }) => {
+  await signInAsSeedUser(page, 'well');
+  await pressControl(page, 'Profile');
+  await captureScreen(page, 'profile');
+  await pressControl(page, /Sync status/);
+  await captureScreen(page, 'sync-up-to-date');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Training');
+  await captureScreen(page, 'training');
+  await findField(page, 'Search articles').fill('geothermal');
+  await captureScreen(page, 'training-no-match');
+  await findField(page, 'Search articles').fill('current');
+  await pressControl(page, /HVAC/, 'radio');
+  await captureScreen(page, 'training-trade');
+  await pressControl(page, /^Current rise/);
+  await captureScreen(page, 'article');
+  await waitForPrefetch(page);
+  await cutNetwork(page);
+  await captureScreen(page, 'article-offline-cached');
+});
+
+test('article: offline and not cached', async ({ page }) => {
+  await signInAsSeedUser(page, 'well', {
+    addRoutes: () => page.route('**/api/articles/*', route => route.abort()),
+  });
+  await openTraining(page);
+  await pressControl(page, /chart/);
+  await captureScreen(page, 'article-offline-not-cached');
+});

@@ -1,0 +1,5 @@
+import { startBackend } from './startBackend';
+
+export default async function setUpBackend() {
+  globalThis.stopBackend = await startBackend();
+}
