@@ -1,23 +1,4 @@
-@font-face {
-  font-family: Barlow-Bold;
-  src: url('../../assets/fonts/Barlow-Bold.ttf');
-}
-@font-face {
-  font-family: Barlow-SemiBold;
-  src: url('../../assets/fonts/Barlow-SemiBold.ttf');
-}
-@font-face {
-  font-family: Inter-Regular;
-  src: url('../../assets/fonts/Inter-Regular.ttf');
-}
-@font-face {
-  font-family: Inter-SemiBold;
-  src: url('../../assets/fonts/Inter-SemiBold.ttf');
-}
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
+@import './fonts.css';
 
 html,
 body,

@@ -5,7 +5,6 @@ import {
   fillField,
   launchSignedIn,
   pressControl,
-  takePhoto,
 } from '../support/nativePhone';
 
 async function launchOnProfileForm() {
@@ -31,7 +30,8 @@ test('saves a new name and phone', async () => {
 
 test('uploads a new photo', async () => {
   const { technician } = await launchOnProfileForm();
-  await takePhoto();
+  await pressControl('Library');
+  await screen.findByText('Remove photo');
 
   await pressControl('Save');
 

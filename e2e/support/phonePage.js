@@ -38,13 +38,16 @@ export function pressControl(page, name, role = 'button') {
 }
 
 /** `deviceSettings` override those in dev/standIns/deviceDefaults.js. */
-export async function openApp(page, deviceSettings = {}) {
-  await page.addInitScript(settings => {
-    if (window === window.top) {
-      localStorage.setItem('deviceSettings', settings);
-    }
-  }, JSON.stringify(deviceSettings));
+export async function openApp(page, deviceSettings) {
   await page.goto(`${process.env.TEST_PREVIEW_URL}phone.html`);
+  if (deviceSettings) {
+    await page.evaluate(
+      settings =>
+        localStorage.setItem('deviceSettings', JSON.stringify(settings)),
+      deviceSettings,
+    );
+    await page.reload();
+  }
 }
 
 export async function submitSignIn(page, { email, password = PASSWORD }) {

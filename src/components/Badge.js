@@ -3,7 +3,7 @@ import { MAX_CHROME_FONT_SCALE, radii, spacing, useColors } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-const Badge = ({ label, icon, tone = 'neutral' }) => {
+const Badge = ({ label, icon, tone = 'neutral', isTabular }) => {
   const colors = useColors();
 
   return (
@@ -12,7 +12,7 @@ const Badge = ({ label, icon, tone = 'neutral' }) => {
       <Text
         variant="captionStrong"
         color={tone}
-        isTabular
+        isTabular={isTabular}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       >
         {label}

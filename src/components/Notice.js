@@ -4,7 +4,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const Notice = ({ tone = 'primary', icon, title, detail, onPress }) => {
+const Notice = ({ tone = 'primary', icon, title, note, detail, onPress }) => {
   const colors = useColors();
   const Container = onPress ? Touchable : View;
 
@@ -18,9 +18,16 @@ const Notice = ({ tone = 'primary', icon, title, detail, onPress }) => {
     >
       <Icon name={icon} size={22} color={tone} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={tone}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" color={tone} style={styles.title}>
+            {title}
+          </Text>
+          {note && (
+            <Text variant="caption" color={tone}>
+              {note}
+            </Text>
+          )}
+        </View>
         {Boolean(detail) && (
           <Text variant="caption" color={tone}>
             {detail}
@@ -43,6 +50,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   text: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
 });
 
 export default Notice;

@@ -1,30 +1,36 @@
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, radii, spacing, useColors } from '../theme';
+import { makeStyles, radii, spacing } from '../theme';
 
-/** The brand-colored `header`, the rounded content area, and an optional pinned `footer`. */
+const BottomInsetContext = createContext(0);
+
+/** Ends scrolling content, so that it scrolls beneath the home bar and can still clear it. */
+export const BottomInset = () => (
+  <View style={{ height: useContext(BottomInsetContext) }} />
+);
+
+/**
+ * The brand-colored `header`, the rounded content area, and an optional pinned `footer`.
+ * With `hasHeaderExtension`, the content draws the rounded edge itself.
+ */
 const Screen = ({
   header,
   footer,
   hasTabBar,
-  contentColor = 'background',
+  hasHeaderExtension,
   children,
 }) => {
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <View
-        style={[
-          styles.content,
-          { backgroundColor: colors[contentColor] },
-          !footer && !hasTabBar && { paddingBottom: insets.bottom },
-        ]}
-      >
-        {children}
+      <View style={[styles.content, !hasHeaderExtension && styles.rounded]}>
+        <BottomInsetContext value={footer || hasTabBar ? 0 : insets.bottom}>
+          {children}
+        </BottomInsetContext>
       </View>
       {footer && (
         <View
@@ -42,9 +48,8 @@ const Screen = ({
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
-  content: {
-    flex: 1,
-    overflow: 'hidden',
+  content: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  rounded: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

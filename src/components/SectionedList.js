@@ -10,6 +10,7 @@ import { spacing, useColors } from '../theme';
 import CardSegment from './CardSegment';
 import LoadingState from './LoadingState';
 import PullToRefresh from './PullToRefresh';
+import { BottomInset } from './Screen';
 import SectionHeader from './SectionHeader';
 
 // FlashList anchors the scroll position by default, which would leave a new first row offscreen.
@@ -117,6 +118,7 @@ const SectionedList = ({
               style={styles.spinner}
             />
           )}
+          <BottomInset />
         </View>
       }
     />

@@ -5,7 +5,6 @@ import { getErrorMessage } from '../domain/errorMessages';
 import { selectIsOffline, selectIsSphereSuspended } from '../store/connection';
 import { selectUnsentCount } from '../store/outbox';
 import { formatCount } from '../utils/formatNumbers';
-import { joinDetails } from '../utils/formatText';
 import { formatRecentTime } from '../utils/formatTime';
 
 // The store tracks these two conditions, and knows when they have ended.
@@ -18,10 +17,7 @@ const ConnectionBanner = ({ request, fetchedAt }) => {
   const isSphereSuspended = useSelector(selectIsSphereSuspended);
   const unsentCount = useSelector(selectUnsentCount);
 
-  const detail = joinDetails(
-    fetchedAt && `Updated ${formatRecentTime(fetchedAt)}`,
-    unsentCount > 0 && `${formatCount(unsentCount, 'change')} waiting to send`,
-  );
+  const age = fetchedAt && `updated ${formatRecentTime(fetchedAt)}`;
   const openSyncStatus = () => navigation.navigate('SyncStatus');
 
   if (isSphereSuspended) {
@@ -40,7 +36,11 @@ const ConnectionBanner = ({ request, fetchedAt }) => {
         tone="warning"
         icon="cloud-off-outline"
         title="You're offline"
-        detail={detail}
+        note={age}
+        detail={
+          unsentCount > 0 &&
+          `${formatCount(unsentCount, 'change')} waiting to send`
+        }
         onPress={openSyncStatus}
       />
     );
@@ -56,7 +56,8 @@ const ConnectionBanner = ({ request, fetchedAt }) => {
         tone="warning"
         icon="refresh"
         title={title}
-        detail={joinDetails(detail, 'Try again')}
+        note={age}
+        detail="Try again"
         onPress={request.refresh}
       />
     );

@@ -12,7 +12,12 @@ const Countdown = ({ job }) => {
   });
 
   return (
-    <Badge tone="accent" icon="timer-outline" label={`${remainingTime} left`} />
+    <Badge
+      isTabular
+      tone="accent"
+      icon="timer-outline"
+      label={`${remainingTime} left`}
+    />
   );
 };
 

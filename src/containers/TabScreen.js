@@ -8,7 +8,7 @@ import { spacing } from '../theme';
 import Avatar from './Avatar';
 
 /** A tab's screen: the large header with the button that opens Profile. */
-const TabScreen = ({ title, subtitle, children }) => {
+const TabScreen = ({ title, subtitle, hasHeaderExtension, children }) => {
   const navigation = useNavigation();
   const user = useSelector(selectUser);
 
@@ -25,6 +25,7 @@ const TabScreen = ({ title, subtitle, children }) => {
   return (
     <Screen
       hasTabBar
+      hasHeaderExtension={hasHeaderExtension}
       header={
         <Header title={title} subtitle={subtitle} trailing={profileButton} />
       }

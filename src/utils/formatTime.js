@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-const TWELVE_HOUR_TEMPLATE = 'h:mm A';
+const TWELVE_HOUR_TEMPLATE = 'h:mm\u00a0A';
 let clockTemplate = TWELVE_HOUR_TEMPLATE;
 
 /** Hermes's Intl follows the locale and ignores the phone's 24-hour setting, so App passes it in. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme';
+import { BottomInset } from '../Screen';
 import { FieldViewsContext } from './FieldViewsContext';
 
 // Leaves room for a field's error or the next control above the keyboard.
@@ -44,6 +45,7 @@ const FormContent = ({ form, children }) => {
           <View ref={contentRef} collapsable={false} style={styles.content}>
             {children}
           </View>
+          <BottomInset />
         </KeyboardAwareScrollView>
       </FieldViewsContext>
     </FormikProvider>

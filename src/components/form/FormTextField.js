@@ -2,7 +2,14 @@ import { useFormField } from '../../hooks/useForm';
 import TextField from '../TextField';
 import FormField from './FormField';
 
-const FormTextField = ({ name, label, hint, style, ...inputProps }) => {
+const FormTextField = ({
+  name,
+  label,
+  hint,
+  hasError,
+  style,
+  ...inputProps
+}) => {
   const { value, error, setValue } = useFormField(name);
 
   return (
@@ -11,7 +18,7 @@ const FormTextField = ({ name, label, hint, style, ...inputProps }) => {
         label={label}
         value={value}
         onChangeText={setValue}
-        hasError={Boolean(error)}
+        hasError={hasError || Boolean(error)}
         {...inputProps}
       />
     </FormField>

@@ -50,6 +50,7 @@ const InvitationScreen = ({ navigation, route }) => {
         ref={codeFieldRef}
         name="code"
         label={codeLabel}
+        hasError={form.submitError?.code === 'invitation_invalid'}
         placeholder="XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoCorrect={false}

@@ -88,7 +88,8 @@ const JobScreen = ({ navigation, route }) => {
       header={<JobHeader job={job} isActionable={isActionable} />}
       footer={isActionable && <JobActions job={job} />}
     >
-      <ScrollContent request={request}>
+      {/* The key scrolls back to the top, where each new state puts what matters next. */}
+      <ScrollContent key={job.state} request={request}>
         <UnsentNotice job={job} request={request} />
         <JobStatusNotice job={job} />
         {hasDetail(job) ? (

@@ -4,18 +4,17 @@ import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormContent from '../../components/form/FormContent';
-import FormField from '../../components/form/FormField';
 import FormTextField from '../../components/form/FormTextField';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import PhotoPicker from '../../containers/PhotoPicker';
 import { profileFormSchema } from '../../domain/accounts';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePhotoSources } from '../../hooks/usePhotoSources';
 import { saveProfile } from '../../store/profile';
 import { selectUser } from '../../store/session';
+import ProfilePhotoField from './components/ProfilePhotoField';
 
 const EditProfileScreen = ({ navigation }) => {
   const dispatch = useDispatch();
@@ -36,30 +35,27 @@ const EditProfileScreen = ({ navigation }) => {
     },
   });
   const leaveGuard = useLeaveGuard(form.dirty);
-  const setPhoto = photo => form.setFieldValue('photo', photo);
-  const photoSources = usePhotoSources(setPhoto);
+  const photoSources = usePhotoSources(photo =>
+    form.setFieldValue('photo', photo),
+  );
+  const isAddingPhoto = photoSources.pendingCount > 0;
 
   return (
     <Screen
+      hasHeaderExtension
       header={<Header title="Edit profile" onClose={navigation.goBack} />}
       footer={
         <Button
           label="Save"
-          isLoading={form.isSubmitting}
+          isLoading={form.isSubmitting || isAddingPhoto}
+          disabled={isAddingPhoto}
           onPress={form.submitForm}
         />
       }
     >
       <FormContent form={form}>
+        <ProfilePhotoField displayName={displayName} sources={photoSources} />
         {form.submitError && <ErrorNotice code={form.submitError.code} />}
-        <FormField name="photo" label="Photo" hint="Optional">
-          <PhotoPicker
-            photoIds={form.values.photo ? [form.values.photo.id] : []}
-            maxCount={1}
-            sources={photoSources}
-            onRemove={() => setPhoto(null)}
-          />
-        </FormField>
         <FormTextField
           name="displayName"
           label="Name"

@@ -60,6 +60,7 @@ const ProfileScreen = ({ navigation }) => {
 
   return (
     <Screen
+      hasHeaderExtension
       header={
         <Header
           title="Profile"

@@ -78,7 +78,7 @@ const PulseScreen = () => {
   );
 
   return (
-    <TabScreen title="Pulse" subtitle="Your response record">
+    <TabScreen hasHeaderExtension title="Pulse" subtitle="Your response record">
       <SectionedList
         sections={sections}
         request={request}

@@ -34,7 +34,6 @@ const ArticleScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      contentColor={response && 'card'}
       header={
         <Header title={title} subtitle={subtitle} onBack={navigation.goBack} />
       }

@@ -1,3 +1,5 @@
+import { typography } from '../../theme';
+
 /** Wraps an article's `body`, which the server rendered with raw HTML disabled, in a themed page. */
 export function buildArticleHtml(body, colors) {
   return `<!doctype html>
@@ -9,10 +11,12 @@ export function buildArticleHtml(body, colors) {
 <style>
   /* On iOS this font follows the user's text size. Android's WebView scales by itself. */
   html { font: -apple-system-body; background: ${colors.card}; color: ${colors.text}; }
-  body { margin: 0; padding: 8px 20px 32px; font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere; }
-  h1, h2, h3 { margin: 1.5em 0 0.4em; line-height: 1.25; }
-  h1, h2 { font-size: 1.25rem; }
-  h3 { font-size: 1.05rem; }
+  body { margin: 0; padding: 8px 20px 64px; font: 1rem/1.55 ${typography.body.fontFamily}, system-ui, sans-serif; overflow-wrap: anywhere; }
+  h1, h2, h3 { margin: 1.5em 0 0.4em; font-family: ${typography.title.fontFamily}, system-ui, sans-serif; line-height: 1.25; }
+  strong, th, li::marker { font-family: ${typography.bodyStrong.fontFamily}, system-ui, sans-serif; }
+  * { font-synthesis-weight: none; }
+  h1, h2 { font-size: 1.35rem; }
+  h3 { font-size: 1.12rem; }
   p, ul, ol { margin: 0.75em 0; }
   ul, ol { padding-left: 1.4em; }
   li { margin: 0.4em 0; }

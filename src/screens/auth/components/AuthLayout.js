@@ -22,7 +22,10 @@ const Brand = () => (
 
 /** A first screen shows the brand. With `onBack`, a later step shows `title` in the header instead. */
 const AuthLayout = ({ form, title, detail, onBack, children }) => (
-  <Screen header={onBack && <Header title={title} onBack={onBack} />}>
+  <Screen
+    hasHeaderExtension={!onBack}
+    header={onBack && <Header title={title} onBack={onBack} />}
+  >
     <FormContent form={form}>
       {!onBack && <Brand />}
       <View style={!onBack && styles.introduction}>

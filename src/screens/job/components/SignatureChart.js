@@ -15,11 +15,10 @@ import {
 import { spacing, useColors } from '../../../theme';
 import { formatAmps, formatCount } from '../../../utils/formatNumbers';
 import { formatTime, formatWeekdayTime } from '../../../utils/formatTime';
-import { ChartLabel, GapBand, LevelLine } from './ChartAnnotations';
+import ChartGap from './ChartGap';
+import ChartLegend, { LevelLine } from './ChartLegend';
 
-const HEIGHT = 136;
-const LABEL_HEIGHT = 20;
-const LABEL_GAP = 6;
+const HEIGHT = 120;
 // The screen's margin, and the card's border and padding, on both sides.
 const HORIZONTAL_INSET = 2 * (spacing.lg + 1 + spacing.card);
 
@@ -30,27 +29,8 @@ function describeChart({ baselineAmps, currentAmps }, points, gaps) {
   return `Chart of the last 24 hours. Baseline ${formatAmps(baselineAmps)}, current ${formatAmps(currentAmps)}, peak ${formatAmps(peakAmps)}.${gapText}`;
 }
 
-/** Puts a level's label above its line, or below it when the other level's line is in the way. */
-function getLabelY(y, otherY) {
-  const isCrowded = otherY <= y && y - otherY < LABEL_HEIGHT;
-  if (!isCrowded) {
-    return y - LABEL_GAP;
-  }
-  const hasRoomBelow = y + LABEL_HEIGHT < HEIGHT;
-  return (
-    (hasRoomBelow ? y + LABEL_HEIGHT : otherY - LABEL_HEIGHT) - LABEL_GAP + 2
-  );
-}
-
-const TimeAxis = ({ detectedAt, selectedReading }) => {
+const TimeAxis = ({ detectedAt }) => {
   const endTime = Date.parse(detectedAt);
-  if (selectedReading) {
-    return (
-      <Text variant="captionStrong" isTabular style={styles.selection}>
-        {`${formatAmps(selectedReading.amps)} on ${formatWeekdayTime(selectedReading.t)}`}
-      </Text>
-    );
-  }
   const labels = [
     formatWeekdayTime(endTime - CHART_WINDOW_MS),
     formatTime(endTime - CHART_WINDOW_MS / 2),
@@ -87,12 +67,9 @@ const SignatureChart = ({ signatureEvent }) => {
     signatureEvent,
     width,
     height: HEIGHT,
-    topMargin: LABEL_HEIGHT,
   });
   const { getX, getY } = scales;
   const { baselineAmps, currentAmps } = signatureEvent;
-  const baselineY = getY(baselineAmps);
-  const currentY = getY(currentAmps);
   const selectedX = selectedReading && getX(selectedReading.position);
 
   const selectReading = event =>
@@ -107,6 +84,10 @@ const SignatureChart = ({ signatureEvent }) => {
       role="img"
       aria-label={describeChart(signatureEvent, points, gaps)}
     >
+      <ChartLegend
+        peakAmps={getPeakAmps(points)}
+        selectedReading={selectedReading}
+      />
       <View
         style={styles.touchArea}
         onStartShouldSetResponder={() => true}
@@ -123,35 +104,20 @@ const SignatureChart = ({ signatureEvent }) => {
             strokeWidth={1.8}
           >
             {gaps.map(({ start, end }) => (
-              <GapBand
+              <ChartGap
                 key={start}
                 startX={getX(start)}
                 endX={getX(end)}
                 height={getY(0)}
               />
             ))}
-            <LevelLine y={baselineY} width={getX(1)} color="textMuted" />
-            <LevelLine y={currentY} width={getX(1)} color="accent" />
+            <LevelLine
+              y={getY(baselineAmps)}
+              width={getX(1)}
+              color="textMuted"
+            />
+            <LevelLine y={getY(currentAmps)} width={getX(1)} color="accent" />
           </SignaturePlot>
-          <ChartLabel
-            x={2}
-            y={getLabelY(baselineY, currentY)}
-            color="textMuted"
-          >
-            {`Baseline ${formatAmps(baselineAmps)}`}
-          </ChartLabel>
-          <ChartLabel
-            x={2}
-            y={
-              currentY === baselineY
-                ? currentY - LABEL_GAP
-                : getLabelY(currentY, baselineY)
-            }
-            color="accent"
-            variant="captionStrong"
-          >
-            {`Current ${formatAmps(currentAmps)}`}
-          </ChartLabel>
           {selectedReading && (
             <>
               <Line
@@ -170,24 +136,20 @@ const SignatureChart = ({ signatureEvent }) => {
           )}
         </Svg>
       </View>
-      <TimeAxis
-        detectedAt={signatureEvent.detectedAt}
-        selectedReading={selectedReading}
-      />
+      <TimeAxis detectedAt={signatureEvent.detectedAt} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   // Makes locationX relative to this view instead of the SVG element under the finger.
-  touchArea: { pointerEvents: 'box-only', marginBottom: 2 },
+  touchArea: { pointerEvents: 'box-only', marginVertical: spacing.xs },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
   axisLabel: { flexShrink: 1 },
-  selection: { textAlign: 'center' },
 });
 
 export default SignatureChart;

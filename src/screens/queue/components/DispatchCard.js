@@ -14,6 +14,7 @@ import { useClockValue } from '../../../hooks/useClockValue';
 import { useDistance } from '../../../hooks/useDistance';
 import { selectHasOutcomeDraft } from '../../../store/jobActions';
 import { selectHasUnsentChanges } from '../../../store/outbox';
+import { selectUser } from '../../../store/session';
 import { spacing, TRADE_ICONS } from '../../../theme';
 import { formatAmps, formatShortMoney } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/formatText';
@@ -71,6 +72,9 @@ const FooterNote = ({ job }) => {
 const DispatchCard = ({ job }) => {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const isOwnJob = useSelector(
+    state => selectUser(state)?.id === job.technicianId,
+  );
   const { kind, baselineAmps, currentAmps } = job.signatureEvent;
 
   return (
@@ -92,7 +96,11 @@ const DispatchCard = ({ job }) => {
             )}
           </View>
           <Text variant="caption" color="textMuted">
-            {joinDetails(TRADE_LABELS[job.trade], job.site.locality)}
+            {joinDetails(
+              TRADE_LABELS[job.trade],
+              job.site.locality,
+              isOwnJob && job.site.address,
+            )}
           </Text>
         </View>
       </View>
