@@ -27,6 +27,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'e2e/browser' },
+    { name: 'bench', testDir: 'e2e/bench' },
     defineScreenshotProject('screenshots-light', { colorScheme: 'light' }),
     defineScreenshotProject('screenshots-dark', { colorScheme: 'dark' }),
     defineScreenshotProject('screenshots-small', { viewport: SMALL_PHONE }),
