@@ -36,6 +36,10 @@ export function createApiClient({
           `The response with status ${response.status} is not from the API`,
         );
       }
+      // axios does not parse an empty body, so strict JSON parsing misses this truncation.
+      if (response.status === 200 && response.data === '') {
+        throwNetworkError('The response with status 200 has no body');
+      }
       onServerResponse(Date.parse(response.headers.date));
       if (response.status >= 400) {
         throw createResponseError(response);
@@ -81,14 +85,12 @@ export function createApiClient({
     session.tokens = { accessToken, refreshToken };
   }
 
-  async function refreshAndResend(session, config, rejectedTokens) {
+  async function refreshAndResend(session, config) {
     try {
-      if (session.tokens === rejectedTokens) {
-        session.pendingRefresh ??= refreshTokens(session).finally(() => {
-          session.pendingRefresh = null;
-        });
-        await session.pendingRefresh;
-      }
+      session.pendingRefresh ??= refreshTokens(session).finally(() => {
+        session.pendingRefresh = null;
+      });
+      await session.pendingRefresh;
       return await sendInSession(session, config);
     } catch (error) {
       if (error.status === 401 && session === currentSession) {
@@ -98,22 +100,28 @@ export function createApiClient({
     }
   }
 
+  async function sendWithRefresh(session, config) {
+    const { tokens } = session;
+    try {
+      return await sendInSession(session, config);
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      // A late 401 can outlast the replacement tokens too, so that request starts over.
+      return session.tokens === tokens
+        ? refreshAndResend(session, config)
+        : sendWithRefresh(session, config);
+    }
+  }
+
   return {
     /** Sends an authenticated request. A 401 causes one refresh, shared by concurrent requests. */
     async sendRequest(config) {
-      const session = currentSession;
-      if (!session) {
+      if (!currentSession) {
         throw new ApiError('aborted', 'No user is signed in');
       }
-      const { tokens } = session;
-      try {
-        return await sendInSession(session, config);
-      } catch (error) {
-        if (error.status !== 401) {
-          throw error;
-        }
-        return refreshAndResend(session, config, tokens);
-      }
+      return sendWithRefresh(currentSession, config);
     },
 
     sendPublicRequest: config => http.request(config),
