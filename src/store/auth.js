@@ -24,6 +24,15 @@ const storeAndOpenSession =
       await dispatch(openSession(user, tokens));
     });
 
+const clearStoredSession =
+  lastSignOut =>
+  (dispatch, getState, { persistence, platform }) =>
+    Promise.all([
+      persistence.removeCollections(CACHE_COLLECTIONS),
+      persistence.writeSession({ lastSignOut }),
+      platform.tokenStorage.clearTokens(),
+    ]);
+
 /** Opens the stored session, if there is one, without using the network. */
 export const restoreSession =
   () =>
@@ -36,9 +45,12 @@ export const restoreSession =
       ]);
       if (session?.user && session.user.id === tokens?.userId) {
         await dispatch(openSession(session.user, tokens));
-      } else {
-        dispatch(signedOut(session?.lastSignOut ?? null));
+        return;
       }
+      const lastSignOut = session?.lastSignOut ?? null;
+      dispatch(signedOut(lastSignOut));
+      // The app may have been killed between the writes of a sign-out.
+      await dispatch(clearStoredSession(lastSignOut)).catch(logBackgroundError);
     });
 
 export const verifyInvitation =
@@ -71,7 +83,7 @@ export const storeRefreshedTokens =
 /** Works offline. The user's outbox, drafts and their photos stay on the phone. */
 export const signOut =
   ({ wasExpired = false } = {}) =>
-  (dispatch, getState, { client, persistence, platform }) => {
+  (dispatch, getState, { client, persistence }) => {
     const tokens = client.endSession();
     if (!tokens) {
       return Promise.resolve();
@@ -81,17 +93,12 @@ export const signOut =
     }
 
     return persistence.runExclusive(async () => {
-      const user = selectUser(getState());
       const lastSignOut = {
         wasExpired,
         unsentCount: selectUnsentCount(getState()),
       };
       dispatch(signedOut(lastSignOut));
-      await Promise.all([
-        persistence.removeCollections(user.id, CACHE_COLLECTIONS),
-        persistence.writeSession({ lastSignOut }),
-        platform.tokenStorage.clearTokens(),
-      ]);
+      await dispatch(clearStoredSession(lastSignOut));
       await dispatch(deleteUnreferencedFiles());
     });
   };

@@ -18,13 +18,18 @@ function getUserPrefix(userId) {
   return `${FORMAT_VERSION}/${userId}/`;
 }
 
+function parseKey(key) {
+  const [, , collection, id] = key.split('/');
+  return { collection, id };
+}
+
 /** Stores each record as JSON under its own key, `v1/<userId>/<collection>/<id>`. */
 export function createPersistence(storage) {
   let lastOperation = Promise.resolve();
 
-  async function getKeys(prefixes) {
+  async function findKeys(isMatch) {
     const keys = await storage.getAllKeys();
-    return keys.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+    return keys.filter(isMatch);
   }
 
   return {
@@ -48,11 +53,11 @@ export function createPersistence(storage) {
     /** Returns a user's records as `{ [collection]: { [id]: record } }`; a deleted record is null. */
     async readRecords(userId) {
       const values = await storage.getMany(
-        await getKeys([getUserPrefix(userId)]),
+        await findKeys(key => key.startsWith(getUserPrefix(userId))),
       );
       const records = {};
       for (const [key, value] of Object.entries(values)) {
-        const [, , collection, id] = key.split('/');
+        const { collection, id } = parseKey(key);
         records[collection] ??= {};
         records[collection][id] = JSON.parse(value);
       }
@@ -77,11 +82,12 @@ export function createPersistence(storage) {
       }
     },
 
-    async removeCollections(userId, collections) {
-      const prefixes = collections.map(
-        collection => `${getUserPrefix(userId)}${collection}/`,
+    /** Removes every user's records in `collections`. */
+    async removeCollections(collections) {
+      const keys = await findKeys(key =>
+        collections.includes(parseKey(key).collection),
       );
-      await storage.removeMany(await getKeys(prefixes));
+      await storage.removeMany(keys).catch(throwStorageError);
     },
 
     /** Removes tombstones and returns the JSON text of every remaining record of every user. */
