@@ -1,7 +1,6 @@
 import { postPhoto } from '../api/photos';
 import {
   getPhotoFileName,
-  selectHasPhotoFile,
   uploadEnded,
   uploadProgressed,
   uploadStarted,
@@ -26,15 +25,15 @@ const rejectUpload = (upload, code) =>
 export const uploadPhoto =
   upload =>
   async (dispatch, getState, { client, platform, timing }) => {
-    if (!selectHasPhotoFile(getState(), upload.id)) {
+    const fileName = getPhotoFileName(upload.id);
+    const fileNames = await platform.photoFiles.listFileNames();
+    if (!fileNames.includes(fileName)) {
       await dispatch(rejectUpload(upload, 'photo_missing'));
       return;
     }
     try {
       dispatch(uploadStarted(upload.id));
-      const file = await platform.photoFiles.createUploadPart(
-        getPhotoFileName(upload.id),
-      );
+      const file = await platform.photoFiles.createUploadPart(fileName);
       await postPhoto(
         client,
         { ...upload, file },

@@ -41,13 +41,14 @@ const selectCanSync = state =>
   selectUser(state) !== null && !selectIsSphereSuspended(state);
 
 function shouldEndBackoff(action, state, previousState) {
-  const isBackOnline =
-    selectIsOffline(previousState) && !selectIsOffline(state);
   const hasNewEntry =
     selectOutboxEntries(previousState).length <
     selectOutboxEntries(state).length;
-  return isSyncTrigger(action) || isBackOnline || hasNewEntry;
+  return isSyncTrigger(action) || hasNewEntry;
 }
+
+const isBackOnline = (action, state, previousState) =>
+  selectIsOffline(previousState) && !selectIsOffline(state);
 
 /** Starts all background work. Returns a function that stops it. */
 export const startSync =
@@ -61,6 +62,17 @@ export const startSync =
         timing,
       }),
     );
+
+    const endBackoff = () => workers.forEach(worker => worker.retryNow());
+    let lastRecoveryTime = -Infinity;
+
+    // Throttled: requests that get no response and requests that get a 5xx would retry each other with no delay.
+    function endBackoffAfterRecovery() {
+      if (performance.now() - lastRecoveryTime >= timing.backoffCapMs) {
+        lastRecoveryTime = performance.now();
+        endBackoff();
+      }
+    }
 
     function refreshQueueAndPosition() {
       if (selectUser(getState())) {
@@ -87,10 +99,8 @@ export const startSync =
     );
 
     const listeners = [
-      {
-        predicate: shouldEndBackoff,
-        effect: () => workers.forEach(worker => worker.retryNow()),
-      },
+      { predicate: shouldEndBackoff, effect: endBackoff },
+      { predicate: isBackOnline, effect: endBackoffAfterRecovery },
       {
         predicate: (action, state, previousState) => state !== previousState,
         effect: () => workers.forEach(worker => worker.processReadyItems()),

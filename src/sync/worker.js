@@ -6,15 +6,22 @@ import { getBackoffDelayMs } from './backoff';
  * remove its item from that list or throw; an item that throws waits, and blocks no other.
  */
 export function createWorker({ getItems, processItem, timing }) {
+  // Ordered by each item's latest failure, oldest first.
   const failureCounts = new Map();
   const pendingRetries = new Map();
   let isRunning = false;
   let isStopped = false;
 
+  /** Failed items go last. Otherwise two whose timeout exceeds their backoff would alternate forever. */
   function findReadyItem() {
-    return isStopped
-      ? undefined
-      : getItems().find(item => !pendingRetries.has(item.id));
+    if (isStopped) {
+      return undefined;
+    }
+    const failedIds = [...failureCounts.keys()];
+    const getRank = item => failedIds.indexOf(item.id);
+    return getItems()
+      .filter(item => !pendingRetries.has(item.id))
+      .sort((first, second) => getRank(first) - getRank(second))[0];
   }
 
   function cancelRetry(itemId) {
@@ -24,6 +31,7 @@ export function createWorker({ getItems, processItem, timing }) {
 
   function scheduleRetry(itemId, { retryAfterMs = 0 }) {
     const failureCount = (failureCounts.get(itemId) ?? 0) + 1;
+    failureCounts.delete(itemId);
     failureCounts.set(itemId, failureCount);
     const delayMs = Math.max(
       getBackoffDelayMs(failureCount, timing),
@@ -60,7 +68,7 @@ export function createWorker({ getItems, processItem, timing }) {
 
     /** Ends every backoff, except those that the server asked for with Retry-After. */
     retryNow() {
-      failureCounts.clear();
+      failureCounts.forEach((count, itemId) => failureCounts.set(itemId, 0));
       for (const [itemId, { hasRetryAfter }] of pendingRetries) {
         if (!hasRetryAfter) {
           cancelRetry(itemId);
