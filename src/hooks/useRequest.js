@@ -1,8 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
+import { addListener } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSyncRequestCount } from '../store/connection';
+import { entryConfirmed, selectOutboxEntries } from '../store/outbox';
 import { logBackgroundError } from '../utils/logError';
+
+const isLastConfirmationOfSubject = (action, state) =>
+  entryConfirmed.match(action) &&
+  !selectOutboxEntries(state).some(
+    ({ subjectId }) => subjectId === action.payload.entry.subjectId,
+  );
 
 /**
  * Dispatches `createThunk(argument)` when the screen gains focus, and on reconnect or app
@@ -31,10 +39,18 @@ export function useRequest(createThunk, argument) {
   }, [dispatch, createThunk, argument]);
 
   useEffect(() => {
-    if (isFocused) {
-      sendRequest();
+    if (!isFocused) {
+      return undefined;
     }
-  }, [isFocused, syncRequestCount, sendRequest]);
+    sendRequest();
+    // On reconnect this read can overtake the outbox, and would miss a new earning, for example.
+    return dispatch(
+      addListener({
+        predicate: isLastConfirmationOfSubject,
+        effect: sendRequest,
+      }),
+    );
+  }, [dispatch, isFocused, syncRequestCount, sendRequest]);
 
   const refresh = useCallback(async () => {
     setIsRefreshing(true);
