@@ -41,10 +41,8 @@ const OutcomeScreen = ({ navigation, route }) => {
   );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const { form, addPhoto, saveDraft, saveError, restoredAt } = useOutcomeForm(
-    job,
-    handleQueued,
-  );
+  const { form, visiblePhotos, addPhoto, saveDraft, saveError, restoredAt } =
+    useOutcomeForm(job, handleQueued);
   const photoSources = usePhotoSources(addPhoto);
   const isAddingPhotos = photoSources.pendingCount > 0;
   const leaveGuard = useLeaveGuard(saveError !== null || isAddingPhotos);
@@ -113,7 +111,11 @@ const OutcomeScreen = ({ navigation, route }) => {
             detail={`Last saved ${formatRecentTime(restoredAt)}`}
           />
         )}
-        <OutcomeFields form={form} photoSources={photoSources} />
+        <OutcomeFields
+          form={form}
+          visiblePhotos={visiblePhotos}
+          photoSources={photoSources}
+        />
         {hasDraft && (
           <Button
             variant="dangerLink"

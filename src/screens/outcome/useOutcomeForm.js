@@ -28,6 +28,7 @@ export function useOutcomeForm(job, onQueued) {
     () => selectOutcomeDraft(store.getState(), job.id) ?? createDraft(job),
   );
   const [saveError, setSaveError] = useState(null);
+  const [savedPhotos, setSavedPhotos] = useState(initialDraft.values.photos);
 
   const form = useForm({
     schema: outcomeFormSchema,
@@ -39,10 +40,10 @@ export function useOutcomeForm(job, onQueued) {
       ),
   });
 
-  const saveDraft = useCallback(
-    () => dispatch(saveOutcomeDraft({ ...initialDraft, values: form.values })),
-    [dispatch, initialDraft, form.values],
-  );
+  const saveDraft = useCallback(async () => {
+    await dispatch(saveOutcomeDraft({ ...initialDraft, values: form.values }));
+    setSavedPhotos(form.values.photos);
+  }, [dispatch, initialDraft, form.values]);
 
   useEffect(() => {
     if (form.dirty || selectOutcomeDraft(store.getState(), job.id)) {
@@ -56,8 +57,14 @@ export function useOutcomeForm(job, onQueued) {
       setIn(state, 'values.photos', [...state.values.photos, photo]),
     );
 
+  // A photo on the screen must survive a kill, unless the form says that saving failed.
+  const visiblePhotos = form.values.photos.filter(
+    photo => saveError || savedPhotos.some(({ id }) => id === photo.id),
+  );
+
   return {
     form,
+    visiblePhotos,
     addPhoto,
     saveDraft,
     saveError,

@@ -17,8 +17,10 @@ function formatLength(text) {
   return `${formatInteger(cleanText(text).length)} / ${formatInteger(MAX_OUTCOME_TEXT_LENGTH)}`;
 }
 
-const OutcomeFields = ({ form, photoSources }) => {
+const OutcomeFields = ({ form, visiblePhotos, photoSources }) => {
   const { finding, workDone, photos } = form.values;
+  const pendingCount =
+    photoSources.pendingCount + photos.length - visiblePhotos.length;
 
   const removePhoto = photoId =>
     form.setValues(values => ({
@@ -52,12 +54,15 @@ const OutcomeFields = ({ form, photoSources }) => {
       <Section title="Parts">
         <PartsField />
       </Section>
-      <Section title="Photos" detail={`${photos.length} of ${MAX_PHOTO_COUNT}`}>
+      <Section
+        title="Photos"
+        detail={`${visiblePhotos.length} of ${MAX_PHOTO_COUNT}`}
+      >
         <FormField name="photos">
           <PhotoPicker
-            photoIds={photos.map(photo => photo.id)}
+            photoIds={visiblePhotos.map(photo => photo.id)}
             maxCount={MAX_PHOTO_COUNT}
-            sources={photoSources}
+            sources={{ ...photoSources, pendingCount }}
             onRemove={removePhoto}
           />
         </FormField>
