@@ -20,10 +20,10 @@ const EMPTY_STATE_HEIGHT_RATIO = 0.6;
 function flattenSections(sections = []) {
   return sections
     .filter(section => section.items.length > 0)
-    .flatMap(({ title, detail, items }) => [
+    .flatMap(({ title, detail, items, hasItemCards }) => [
       { type: 'header', key: title, title, detail },
       ...items.map((item, index) => ({
-        type: 'item',
+        type: hasItemCards ? 'card' : 'item',
         key: item.id,
         item,
         isFirst: index === 0,
@@ -35,7 +35,7 @@ function flattenSections(sections = []) {
 /**
  * A virtualized list with its loading, error and empty states. `sections` is a list of
  * `{ title, detail, items }`, or undefined while nothing is cached. A section's items share one
- * card unless `hasItemCards`. `paging` comes from `useNextPage`.
+ * card unless it or the list has `hasItemCards`. `paging` comes from `useNextPage`.
  */
 const SectionedList = ({
   sections,
@@ -65,7 +65,7 @@ const SectionedList = ({
           />
         );
       }
-      if (hasItemCards) {
+      if (hasItemCards || row.type === 'card') {
         return (
           <View style={!row.isFirst && styles.laterCard}>
             {renderItem(row.item)}

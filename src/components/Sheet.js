@@ -4,10 +4,19 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles, radii, spacing } from '../theme';
 import Text from './Text';
 
-/** A bottom sheet that is open while it is mounted. Dismissing it calls `onClose`. */
-const Sheet = ({ title, detail, onClose, children }) => {
+/**
+ * A bottom sheet that is open while it is mounted. Dismissing it calls `onClose`, unless
+ * `onRequestClose` returns false.
+ */
+const Sheet = ({ title, detail, onRequestClose, onClose, children }) => {
   const styles = useStyles();
   const sheetRef = useRef(null);
+  // ActionSheet keeps calling the first onRequestClose that it received.
+  const onRequestCloseRef = useRef(onRequestClose);
+
+  useEffect(() => {
+    onRequestCloseRef.current = onRequestClose;
+  }, [onRequestClose]);
 
   useEffect(() => {
     sheetRef.current.show();
@@ -22,6 +31,7 @@ const Sheet = ({ title, detail, onClose, children }) => {
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
+      onRequestClose={() => onRequestCloseRef.current?.() ?? true}
       onClose={onClose}
     >
       <ScrollView

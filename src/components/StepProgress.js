@@ -1,20 +1,32 @@
 import { View } from 'react-native';
 import { makeStyles, radii, spacing } from '../theme';
 import Text from './Text';
+import Touchable from './Touchable';
 
-/** A segmented progress bar for the header. */
-const StepProgress = ({ labels, currentIndex }) => {
+/** A segmented progress bar for the header. With `onSelect`, its steps are tabs. */
+const StepProgress = ({ labels, currentIndex, onSelect }) => {
   const styles = useStyles();
+  const Step = onSelect ? Touchable : View;
+  const getTabProps = index => ({
+    role: 'tab',
+    'aria-selected': index === currentIndex,
+    hitSlop: { top: spacing.sm, bottom: spacing.card },
+    onPress: () => onSelect(index),
+  });
 
   return (
     <View
-      accessible
-      role="progressbar"
+      accessible={!onSelect}
+      role={onSelect ? 'tablist' : 'progressbar'}
       aria-label={`Step ${currentIndex + 1} of ${labels.length}: ${labels[currentIndex]}`}
       style={styles.row}
     >
       {labels.map((label, index) => (
-        <View key={label} style={styles.step}>
+        <Step
+          key={label}
+          style={styles.step}
+          {...(onSelect && getTabProps(index))}
+        >
           <View
             style={[styles.bar, index <= currentIndex && styles.reachedBar]}
           />
@@ -26,7 +38,7 @@ const StepProgress = ({ labels, currentIndex }) => {
           >
             {label}
           </Text>
-        </View>
+        </Step>
       ))}
     </View>
   );

@@ -1,20 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import { TRADE_LABELS } from '../domain/labels';
 import { PARTNER_TRADES } from '../domain/trades';
-import { spacing, TRADE_ICONS } from '../theme';
+import { TRADE_ICONS } from '../theme';
 import Chip from './Chip';
+import ChipRow from './ChipRow';
 
 /** `selectedTrade` is null for All. `getCount(trade)` returns a chip's count, and receives null for All. */
 const TradeChips = ({ selectedTrade, getCount, onSelect }) => (
-  <ScrollView
-    horizontal
-    role="radiogroup"
-    aria-label="Trade"
-    keyboardShouldPersistTaps="handled"
-    showsHorizontalScrollIndicator={false}
-    style={styles.scrollView}
-    contentContainerStyle={styles.content}
-  >
+  <ChipRow label="Trade">
     {[null, ...PARTNER_TRADES].map(trade => (
       <Chip
         key={trade}
@@ -26,13 +18,7 @@ const TradeChips = ({ selectedTrade, getCount, onSelect }) => (
         onPress={() => onSelect(trade)}
       />
     ))}
-  </ScrollView>
+  </ChipRow>
 );
-
-const styles = StyleSheet.create({
-  // Extends through the screen's margin, so chips scroll from edge to edge.
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
 
 export default TradeChips;
