@@ -23,17 +23,22 @@ export const selectSendableEntries = createSelector(
 );
 
 function getConfirmationChanges(state, entry, response) {
+  const changes = ENTRY_TYPES[entry.type].getChanges(state, response, entry);
   return {
-    ...ENTRY_TYPES[entry.type].getChanges(state, response, entry),
-    outbox: { [entry.id]: null },
     uploads: Object.fromEntries(
       getEntryUploads(entry).map(upload => [upload.id, upload]),
     ),
+    ...changes,
+    outbox: { ...changes.outbox, [entry.id]: null },
   };
 }
 
 /** Drops every entry of the same subject, and keeps the outcome among them, if any, readable. */
 function getRejectionChanges(state, entry, { code }) {
+  // A site's entry can be replaced while it is in flight. The replacement gets its own response.
+  if (!state.records.outbox[entry.id]) {
+    return {};
+  }
   const droppedEntries = selectOutboxEntries(state).filter(
     ({ subjectId }) => subjectId === entry.subjectId,
   );
@@ -70,6 +75,8 @@ export const replayEntry =
       await dispatch(
         commitRecords(state => getRejectionChanges(state, entry, error)),
       );
-      dispatch(entryRejected({ code: error.code }));
+      if (getState().records.rejections[entry.id]) {
+        dispatch(entryRejected({ code: error.code }));
+      }
     }
   };
