@@ -47,6 +47,35 @@ const MESSAGES_BY_CODE = {
     title: JOB_CANCELLED,
     detail: 'It was updated from another phone',
   },
+  location_unavailable: {
+    title: "Couldn't find your location",
+    detail: 'Try again outside, or type the coordinates.',
+  },
+  site_changed: {
+    title: 'Changed by someone else',
+    detail: 'A colleague saved this site while you were working on it.',
+  },
+  slot_occupied: {
+    title: 'Two breakers share a slot',
+    detail: 'Check the panel schedule.',
+  },
+  breaker_exceeds_main: {
+    title: 'A breaker is larger than its main',
+    detail: 'Check the panel schedule.',
+  },
+  sensor_in_use: {
+    title: 'A sensor is on two circuits',
+    detail: 'Check the circuit mapping.',
+  },
+  handoff_incomplete: {
+    title: 'A circuit is incomplete',
+    detail: 'Each labeled circuit needs a sensor and an equipment type.',
+  },
+  deletion_not_allowed: {
+    title: "Can't be deleted",
+    detail:
+      'Only a draft can be deleted, and a handed-off site keeps all its panels and breakers.',
+  },
   not_found: {
     title: 'No longer available',
     detail: 'It was closed or removed.',

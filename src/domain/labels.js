@@ -50,6 +50,34 @@ export const EQUIPMENT_TYPE_LABELS = {
   other: 'Other',
 };
 
+export const SITE_STATE_LABELS = {
+  draft: 'Draft',
+  mapped: 'Mapped',
+  handed_off: 'Handed off',
+};
+
+export const SITE_FIELD_LABELS = {
+  address: 'Address',
+  locality: 'Town',
+  pin: 'Map pin',
+  customerFirstName: 'Customer',
+  accessNotes: 'Access notes',
+  name: 'Name',
+  mainAmps: 'Main breaker',
+  position: 'Order',
+  panel: 'Panel',
+  slotNumber: 'Slot',
+  breakerAmps: 'Breaker',
+  poles: 'Poles',
+  label: 'Label',
+  sensorId: 'Sensor',
+  equipmentType: 'Equipment',
+  make: 'Make',
+  model: 'Model',
+  serial: 'Serial',
+  photoIds: 'Photos',
+};
+
 export const OUTCOME_CATEGORY_LABELS = {
   equipment_fault: 'Equipment fault',
   wiring: 'Wiring',

@@ -18,6 +18,16 @@ const LISTENERS = [
       }),
   },
   {
+    predicate: action =>
+      entryConfirmed.match(action) &&
+      action.payload.response?.state === 'handed_off',
+    effect: ({ payload: { entry } }) =>
+      showToast({
+        title: entry.type === 'handoff' ? 'Site handed off' : 'Revision saved',
+        detail: entry.subjectName,
+      }),
+  },
+  {
     actionCreator: entryRejected,
     effect: ({ payload }) => showErrorToast(payload),
   },

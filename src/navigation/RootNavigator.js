@@ -13,6 +13,9 @@ import { useSyncToasts } from '../hooks/useSyncToasts';
 import InvitationScreen from '../screens/auth/InvitationScreen';
 import SetPasswordScreen from '../screens/auth/SetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import InstallWizardScreen from '../screens/installs/InstallWizardScreen';
+import RevisionsScreen from '../screens/installs/RevisionsScreen';
+import SiteScreen from '../screens/installs/SiteScreen';
 import JobScreen from '../screens/job/JobScreen';
 import OutcomeScreen from '../screens/outcome/OutcomeScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
@@ -28,6 +31,7 @@ import { useNotificationRouting } from './useNotificationRouting';
 const Stack = createStackNavigator();
 
 const getDispatchId = ({ params }) => params.dispatchId;
+const getSiteId = ({ params }) => params.siteId;
 
 function useNavigationTheme() {
   const colors = useColors();
@@ -69,6 +73,13 @@ const MainStack = ({ screenOptions }) => (
       component={OutcomeScreen}
       getId={getDispatchId}
     />
+    <Stack.Screen
+      name="Install"
+      component={InstallWizardScreen}
+      getId={getSiteId}
+    />
+    <Stack.Screen name="Site" component={SiteScreen} getId={getSiteId} />
+    <Stack.Screen name="Revisions" component={RevisionsScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />

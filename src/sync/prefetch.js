@@ -10,6 +10,8 @@ import { fetchNetwork, selectNetworkResponse } from '../store/network';
 import { downloadPhoto, selectHasPhotoFile } from '../store/photos';
 import { fetchPulse, PULSE_WINDOWS, selectPastJobs } from '../store/pulse';
 import { selectIsTechnician, selectUser } from '../store/session';
+import { fetchSiteLists, selectHasSiteLists } from '../store/siteLists';
+import { getSitePrefetches } from './sitePrefetch';
 
 /** Screens that must open offline before their first visit. Each refreshes itself when opened. */
 const SCREEN_PREFETCHES = [
@@ -31,6 +33,12 @@ const SCREEN_PREFETCHES = [
     selectCached: state =>
       PULSE_WINDOWS.every(windowDays => selectPastJobs(state, windowDays)),
     createThunk: fetchPulse,
+  },
+  {
+    id: 'sites',
+    role: 'hub_electrician',
+    selectCached: selectHasSiteLists,
+    createThunk: fetchSiteLists,
   },
 ];
 
@@ -64,6 +72,7 @@ export function selectPrefetches(state) {
   return [
     ...getJobPrefetches(state),
     ...getScreenPrefetches(state),
+    ...getSitePrefetches(state),
     ...getArticlePrefetches(state),
   ];
 }

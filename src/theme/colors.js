@@ -23,6 +23,7 @@ const sharedColors = {
   mediaControl: '#2A3444',
   scrim: '#121A26B8',
   onMedia: '#FFFFFF',
+  onBreaker: '#FFFFFF',
 };
 
 export const lightColors = {
@@ -48,6 +49,7 @@ export const lightColors = {
   danger: '#BD2029',
   dangerTint: '#FDE8E9',
   shadow: '#121A2633',
+  breaker: '#232C3B',
   ...addTradeTints({
     hvac: '#086D80',
     plumbing: '#1D57CC',
@@ -81,6 +83,7 @@ export const darkColors = {
   danger: '#FF8F94',
   dangerTint: '#3C1A1E',
   shadow: '#00000099',
+  breaker: '#46546B',
   ...addTradeTints({
     hvac: '#55CFE4',
     plumbing: '#86B0FF',

@@ -1,11 +1,91 @@
+import { useCallback, useState } from 'react';
+import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import SearchField from '../../components/SearchField';
+import SectionedList from '../../components/SectionedList';
+import ConnectionBanner from '../../containers/ConnectionBanner';
 import TabScreen from '../../containers/TabScreen';
+import { cleanText } from '../../domain/validation';
 import { selectUser } from '../../store/session';
+import { makeStyles, sizes, spacing } from '../../theme';
+import DeleteDraftSheet from './components/DeleteDraftSheet';
+import EmptyInstalls from './components/EmptyInstalls';
+import HandedOffRow from './components/HandedOffRow';
+import InstallCard from './components/InstallCard';
+import { useSiteList } from './useSiteList';
 
-const InstallsScreen = () => {
+const MAX_SEARCH_LENGTH = 200;
+
+const InstallsScreen = ({ navigation }) => {
+  const styles = useStyles();
   const user = useSelector(selectUser);
+  const [searchText, setSearchText] = useState('');
+  const [siteToDelete, setSiteToDelete] = useState(null);
+  const search = cleanText(searchText.slice(0, MAX_SEARCH_LENGTH));
+  const { sections, request, paging, fetchedAt } = useSiteList(search);
 
-  return <TabScreen title="Installs" subtitle={user.companyName} />;
+  const renderSite = useCallback(
+    site =>
+      site.state === 'handed_off' ? (
+        <HandedOffRow site={site} />
+      ) : (
+        <InstallCard site={site} onDelete={setSiteToDelete} />
+      ),
+    [],
+  );
+
+  const startInstall = () => {
+    // After a double tap's first tap, the wizard has the focus.
+    if (navigation.isFocused()) {
+      navigation.navigate('Install', { siteId: uuid.v4(), isNew: true });
+    }
+  };
+
+  return (
+    <TabScreen title="Installs" subtitle={user.companyName}>
+      <SectionedList
+        sections={sections}
+        request={request}
+        paging={paging}
+        renderItem={renderSite}
+        bottomInset={sizes.control + spacing.lg}
+        header={
+          <>
+            <ConnectionBanner request={request} fetchedAt={fetchedAt} />
+            <SearchField
+              label="Search address or customer"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </>
+        }
+        emptyState={<EmptyInstalls isSearching={search !== ''} />}
+      />
+      <Button
+        icon="plus"
+        label="New install"
+        onPress={startInstall}
+        style={styles.newButton}
+      />
+      {siteToDelete && (
+        <DeleteDraftSheet
+          site={siteToDelete}
+          onClose={() => setSiteToDelete(null)}
+        />
+      )}
+    </TabScreen>
+  );
 };
+
+const useStyles = makeStyles(({ colors }) => ({
+  newButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    paddingHorizontal: 20,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+}));
 
 export default InstallsScreen;

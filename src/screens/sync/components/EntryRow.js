@@ -8,6 +8,9 @@ import { formatRecentTime } from '../../../utils/formatTime';
 
 const APPEARANCES_BY_TYPE = {
   outcome: { title: 'Outcome', icon: 'clipboard-check-outline' },
+  site: { title: 'Site changes', icon: 'home-edit-outline' },
+  handoff: { title: 'Handoff', icon: 'handshake-outline' },
+  siteDeletion: { title: 'Draft deleted', icon: 'trash-can-outline' },
 };
 
 function getAppearance({ type, body }) {

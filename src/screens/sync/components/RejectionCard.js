@@ -11,11 +11,13 @@ import Text from '../../../components/Text';
 import OutcomeDetails from '../../../containers/OutcomeDetails';
 import PhotoGrid from '../../../containers/PhotoGrid';
 import { getErrorMessage } from '../../../domain/errorMessages';
+import { isSiteWrite } from '../../../domain/sites';
 import { removeRejection } from '../../../store/rejections';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/formatText';
 import { formatRecentTime } from '../../../utils/formatTime';
+import SiteRejectionActions from './SiteRejectionActions';
 
 const RejectedOutcome = ({ outcome, onRemove }) => {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -66,7 +68,13 @@ const RejectionCard = ({ rejection }) => {
           <RejectedOutcome outcome={outcome} onRemove={confirmRemoval} />
         )}
         {!outcome && hasPhotos && <PhotoGrid photoIds={photoIds} />}
-        {!outcome && (
+        {isSiteWrite(rejection) && (
+          <SiteRejectionActions
+            siteId={rejection.subjectId}
+            onDismiss={removeNow}
+          />
+        )}
+        {!outcome && !isSiteWrite(rejection) && (
           <Button
             variant="secondary"
             label={hasPhotos ? 'Remove' : 'Dismiss'}

@@ -1,0 +1,51 @@
+import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { applySiteEntries, hasUnqueuedEdits } from '../../domain/sites';
+import { useRequest } from '../../hooks/useRequest';
+import { refreshSite, selectSiteRecords } from '../../store/sites';
+import { joinDetails } from '../../utils/formatText';
+import RejectionNotice from './components/RejectionNotice';
+import SiteLoadingScreen from './components/SiteLoadingScreen';
+import SiteOverview from './components/SiteOverview';
+import SiteStatusNotice from './components/SiteStatusNotice';
+
+const SiteScreen = ({ navigation, route }) => {
+  const { siteId } = route.params;
+  const records = useSelector(state => selectSiteRecords(state, siteId));
+  const request = useRequest(refreshSite, siteId);
+  const site = applySiteEntries(records);
+
+  if (!site) {
+    return <SiteLoadingScreen request={request} />;
+  }
+  return (
+    <Screen
+      header={
+        <Header
+          title={site.address}
+          subtitle={joinDetails(site.locality, site.customerFirstName)}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <Button
+          icon="pencil-outline"
+          label={hasUnqueuedEdits(records) ? 'Continue editing' : 'Edit'}
+          onPress={() => navigation.navigate('Install', { siteId })}
+        />
+      }
+    >
+      <ScrollContent request={request}>
+        <RejectionNotice siteId={siteId}>
+          <SiteStatusNotice records={records} request={request} />
+        </RejectionNotice>
+        <SiteOverview siteId={siteId} site={site} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default SiteScreen;

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import Sheet from '../../../components/Sheet';
+import Text from '../../../components/Text';
+import PhotoGrid from '../../../containers/PhotoGrid';
+import { getSlotName } from '../../../domain/slots';
+import { describeEquipment, describeSlot } from '../formatSites';
+
+const Detail = ({ label, value }) => (
+  <View accessible>
+    <Text variant="captionStrong" color="textMuted">
+      {label}
+    </Text>
+    <Text selectable>{value ?? 'Not recorded'}</Text>
+  </View>
+);
+
+/** A circuit of a handed-off site, read-only. */
+const CircuitSheet = ({ slot, onClose }) => {
+  const { sensorId, equipment } = slot;
+
+  return (
+    <Sheet
+      title={getSlotName(slot)}
+      detail={describeSlot(slot)}
+      onClose={onClose}
+    >
+      <Detail label="Sensor ID" value={sensorId} />
+      <Detail
+        label="Equipment"
+        value={equipment && describeEquipment(equipment)}
+      />
+      <Detail label="Serial" value={equipment?.serial} />
+      {equipment?.photoIds.length > 0 && (
+        <PhotoGrid photoIds={equipment.photoIds} />
+      )}
+      <Button variant="secondary" label="Done" onPress={onClose} />
+    </Sheet>
+  );
+};
+
+export default CircuitSheet;

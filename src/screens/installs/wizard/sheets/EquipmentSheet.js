@@ -1,0 +1,102 @@
+import { setIn } from 'formik';
+import { useRef } from 'react';
+import FormChips from '../../../../components/form/FormChips';
+import FormField from '../../../../components/form/FormField';
+import FormTextField from '../../../../components/form/FormTextField';
+import PhotoPicker from '../../../../containers/PhotoPicker';
+import { isCircuit } from '../../../../domain/circuits';
+import { EQUIPMENT_TYPE_LABELS } from '../../../../domain/labels';
+import { MAX_PHOTO_COUNT } from '../../../../domain/outcomes';
+import { setEquipment } from '../../../../domain/panelEdits';
+import { equipmentFormSchema } from '../../../../domain/panelForms';
+import { useCameraAccess } from '../../../../hooks/useCameraAccess';
+import { usePhotoSources } from '../../../../hooks/usePhotoSources';
+import FieldRow from '../components/FieldRow';
+import { createEquipmentEditor } from '../editors';
+import EditorSheet from './EditorSheet';
+import ScanButton from './ScanButton';
+import { useEditedCircuit } from './useEditedCircuit';
+import { useEditorForm } from './useEditorForm';
+
+const needsEquipment = slot => isCircuit(slot) && !slot.equipment;
+
+const EquipmentSheet = () => {
+  const { slot, nextSlot, sheetProps } = useEditedCircuit(needsEquipment);
+  const scannerCamera = useCameraAccess();
+  const modelFieldRef = useRef(null);
+
+  const form = useEditorForm({
+    schema: equipmentFormSchema,
+    applyValues: (draft, values) => setEquipment(draft, slot.id, values),
+    getNextEditor: () => nextSlot && createEquipmentEditor(nextSlot),
+  });
+  const { type, photos } = form.values;
+  const isTypeSuggested =
+    !slot.equipment && type !== null && type === form.initialValues.type;
+
+  // Unlike setValues, this reads the latest state, so photos added between renders all stay.
+  const updatePhotos = getPhotos =>
+    form.setFormikState(state =>
+      setIn(state, 'values.photos', getPhotos(state.values.photos)),
+    );
+  const photoSources = usePhotoSources(photo =>
+    updatePhotos(current => [...current, photo]),
+  );
+
+  return (
+    <EditorSheet
+      form={form}
+      saveLabel="Save equipment"
+      isBusy={photoSources.pendingCount > 0}
+      {...sheetProps}
+    >
+      <FormChips
+        name="type"
+        label={isTypeSuggested ? 'Type, suggested from the label' : 'Type'}
+        labelsByValue={EQUIPMENT_TYPE_LABELS}
+      />
+      <FieldRow>
+        <FormTextField
+          name="make"
+          label="Make"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => modelFieldRef.current.focus()}
+        />
+        <FormTextField
+          ref={modelFieldRef}
+          name="model"
+          label="Model"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <FormTextField
+        name="serial"
+        label="Serial"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ScanButton
+        camera={scannerCamera}
+        label="Scan serial"
+        subject={sheetProps.title}
+        onScan={code => form.setFieldValue('serial', code)}
+      />
+      <FormField name="photos" label="Photos" hint="Partners see these">
+        <PhotoPicker
+          photoIds={photos.map(photo => photo.id)}
+          maxCount={MAX_PHOTO_COUNT}
+          sources={photoSources}
+          onRemove={photoId =>
+            updatePhotos(current => current.filter(({ id }) => id !== photoId))
+          }
+        />
+      </FormField>
+    </EditorSheet>
+  );
+};
+
+export default EquipmentSheet;
