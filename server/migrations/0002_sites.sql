@@ -19,7 +19,6 @@ CREATE TABLE sites (
   CHECK ((state = 'handed_off') = (handed_off_at IS NOT NULL))
 );
 CREATE INDEX sites_by_sphere ON sites (sphere_id);
-CREATE INDEX sites_by_company ON sites (company_id, updated_at, id);
 
 CREATE TABLE panels (
   id uuid PRIMARY KEY,

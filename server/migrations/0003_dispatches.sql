@@ -34,6 +34,7 @@ CREATE TABLE signature_events (
     CHECK (unassigned_reason IN ('no_company', 'no_trade', 'site_not_handed_off', 'sphere_suspended')),
   PRIMARY KEY (sphere_id, id)
 );
+CREATE INDEX signature_events_by_time ON signature_events (sphere_id, detected_at);
 CREATE INDEX signature_events_by_site ON signature_events (site_id);
 CREATE INDEX unassigned_events_by_slot ON signature_events (sphere_id, slot_id)
   WHERE unassigned_reason IS NOT NULL;
@@ -67,8 +68,8 @@ CREATE INDEX open_dispatches ON dispatches (sphere_id, company_id) WHERE is_open
 CREATE INDEX offers_by_expiry ON dispatches (expires_at) WHERE state = 'offered';
 CREATE INDEX dispatches_by_circuit ON dispatches (site_id, slot_id);
 CREATE INDEX dispatches_by_event ON dispatches (sphere_id, event_id);
+CREATE INDEX dispatches_by_time ON dispatches (sphere_id, offered_at);
 CREATE INDEX dispatches_by_company ON dispatches (company_id, offered_at);
-CREATE INDEX dispatches_by_technician ON dispatches (technician_id, offered_at);
 
 CREATE TABLE outcomes (
   id uuid PRIMARY KEY,
@@ -95,5 +96,7 @@ CREATE TABLE earnings (
   -- YYYY-MM of earned_at in the sphere's time zone.
   month text NOT NULL
 );
-CREATE INDEX earnings_by_technician ON earnings (technician_id, earned_at, id);
+-- The included columns let monthly totals read only the index.
+CREATE INDEX earnings_by_technician ON earnings (technician_id, earned_at, id)
+  INCLUDE (month, state, amount_cents);
 CREATE INDEX earnings_by_month ON earnings (sphere_id, month);

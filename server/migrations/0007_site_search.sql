@@ -3,13 +3,16 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE
 RETURN replace(lower(value), '’', '''');
 
--- True when the site has every word of the search. strpos, unlike LIKE, has no wildcards.
-CREATE FUNCTION matches_search(site sites, search text) RETURNS boolean
-LANGUAGE sql STABLE
+-- One LIKE pattern for each word of the search, with its wildcards escaped.
+CREATE FUNCTION build_search_patterns(search text) RETURNS SETOF text
+LANGUAGE sql IMMUTABLE
 AS $$
-  SELECT NOT EXISTS (
-    SELECT FROM regexp_split_to_table(normalize_search_text(search), '[\s,]+') AS word
-    WHERE strpos(
-      normalize_search_text(concat_ws(' ', site.address, site.locality, site.customer_first_name)),
-      word) = 0)
+  SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
+  FROM regexp_split_to_table(normalize_search_text(search), '[\s,]+') AS word
 $$;
+
+ALTER TABLE sites ADD search_text text NOT NULL GENERATED ALWAYS AS (
+  normalize_search_text(address || ' ' || locality || ' ' || customer_first_name)) STORED;
+
+-- The included columns let a search and its counts read only the index.
+CREATE INDEX sites_by_company ON sites (company_id, updated_at, id) INCLUDE (state, search_text);

@@ -29,13 +29,17 @@ export function createProgram({ getDependencies, writeOut, writeErr }) {
   /** Returns an action that calls `handler(dependencies, ...arguments, options)` and prints its result. */
   function createAction(handler, formatResult = formatTable) {
     return async (...commandArguments) => {
-      const { json, sphere } = commandArguments.pop().optsWithGlobals();
+      const { json, sphere, limit } = commandArguments.pop().optsWithGlobals();
       const dependencies = await getDependencies();
       if (sphere) {
         // An unknown --sphere is an error, not an empty list.
         await getSphere(dependencies.pool, sphere);
       }
       const result = await handler(dependencies, ...commandArguments);
+      if (limit && result.length > limit) {
+        result.length = limit;
+        writeErr(`Showing the newest ${limit} rows. Raise --limit for more.\n`);
+      }
       writeOut(
         `${json ? JSON.stringify(result, null, 2) : formatResult(result)}\n`,
       );

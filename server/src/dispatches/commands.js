@@ -1,4 +1,5 @@
 import { createChoiceParser, parseId } from '../admin/parsers.js';
+import { createRowLimitOption } from '../admin/row-limit.js';
 import { requireRecord } from '../errors.js';
 import { findDispatchOutcome } from '../outcomes/queries.js';
 import { offerToCompany } from '../routing/service.js';
@@ -50,13 +51,15 @@ export function addDispatchCommands(program, createAction) {
       'only those whose outcome asks for a follow-up',
       false,
     )
+    .addOption(createRowLimitOption())
     .action(
-      createAction(({ pool, clock }, { sphere, state, followUp }) =>
+      createAction(({ pool, clock }, { sphere, state, followUp, limit }) =>
         findSphereDispatches(pool, {
           sphereId: sphere,
           state,
           onlyFollowUp: followUp,
           now: clock.now(),
+          limit,
         }),
       ),
     );

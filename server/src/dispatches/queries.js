@@ -22,9 +22,12 @@ export function findQueue(db, { user, trade, now }) {
         AND is_open(dispatches.state)
         AND get_effective_state(dispatches.state, expires_at, ${now}) <> 'expired'
         AND trade = COALESCE(${trade}, trade)
-        AND (NOT ${isTechnician} OR (
-          dispatches.company_id = ${user.companyId}
-          AND (technician_id IS NULL OR technician_id = ${user.id})))
+        -- Unlike an OR, an array stays an index condition in the statement's generic plan.
+        AND dispatches.company_id = ANY(CASE
+          WHEN ${isTechnician} THEN ARRAY[${user.companyId}::uuid]
+          ELSE ARRAY(SELECT id FROM companies WHERE sphere_id = ${user.sphereId})
+        END)
+        AND (NOT ${isTechnician} OR technician_id IS NULL OR technician_id = ${user.id})
       ORDER BY offered_at, dispatches.id`,
   );
 }
@@ -71,7 +74,7 @@ export function findDispatch(db, dispatchId, now) {
 
 export function findSphereDispatches(
   db,
-  { sphereId, state, onlyFollowUp, now },
+  { sphereId, state, onlyFollowUp, now, limit },
 ) {
   return queryRows(
     db,
@@ -90,6 +93,7 @@ export function findSphereDispatches(
       WHERE dispatches.sphere_id = ${sphereId}
         AND effective_state = COALESCE(${state}, effective_state)
         AND (NOT ${onlyFollowUp} OR follow_up)
-      ORDER BY offered_at DESC`,
+      ORDER BY offered_at DESC
+      LIMIT ${limit + 1}`,
   );
 }

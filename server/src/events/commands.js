@@ -1,4 +1,5 @@
 import { parseId } from '../admin/parsers.js';
+import { createRowLimitOption } from '../admin/row-limit.js';
 import { findSphereEvents } from './queries.js';
 
 export function addEventCommands(program, createAction) {
@@ -13,11 +14,13 @@ export function addEventCommands(program, createAction) {
       "only each circuit's latest event that awaits a dispatch",
       false,
     )
+    .addOption(createRowLimitOption())
     .action(
-      createAction(({ pool }, { sphere, unassigned }) =>
+      createAction(({ pool }, { sphere, unassigned, limit }) =>
         findSphereEvents(pool, {
           sphereId: sphere,
           onlyUnassigned: unassigned,
+          limit,
         }),
       ),
     );

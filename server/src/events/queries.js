@@ -56,19 +56,24 @@ export async function clearUnassignedEvents(db, { sphereId, slotId }) {
 }
 
 /** With `onlyUnassigned`, returns each circuit's latest unassigned event. */
-export function findSphereEvents(db, { sphereId, onlyUnassigned }) {
+export function findSphereEvents(db, { sphereId, onlyUnassigned, limit }) {
   return queryRows(
     db,
     sql`
       SELECT events.id, detected_at, kind, slot ->> 'label' AS circuit_label,
         equipment ->> 'type' AS equipment_type, sites.address, sites.locality, unassigned_reason
-      FROM signature_events AS events
+      -- Only one branch runs. Unlike the sides of an OR, each can use its own index.
+      FROM (
+        (SELECT * FROM signature_events
+          WHERE NOT ${onlyUnassigned} AND sphere_id = ${sphereId}
+          ORDER BY detected_at DESC LIMIT ${limit + 1})
+        UNION ALL
+        (SELECT DISTINCT ON (slot_id) * FROM signature_events
+          WHERE ${onlyUnassigned} AND sphere_id = ${sphereId} AND unassigned_reason IS NOT NULL
+          ORDER BY slot_id, detected_at DESC)
+      ) AS events
       JOIN sites ON sites.id = events.site_id
-      WHERE events.sphere_id = ${sphereId} AND (
-        NOT ${onlyUnassigned} OR events.id IN (
-          SELECT DISTINCT ON (slot_id) id FROM signature_events
-          WHERE sphere_id = ${sphereId} AND unassigned_reason IS NOT NULL
-          ORDER BY slot_id, detected_at DESC))
-      ORDER BY detected_at DESC`,
+      ORDER BY detected_at DESC
+      LIMIT ${limit + 1}`,
   );
 }

@@ -38,15 +38,19 @@ export function findPastDispatches(
   return queryRows(
     db,
     sql`
-      SELECT jobs.id, jobs.state, slot ->> 'label' AS circuit_label, locality, offered_at,
+      WITH jobs AS (
+        SELECT * FROM get_pulse_dispatches(${userId}, ${windowDays}, ${now})
+        WHERE NOT is_open(state) AND (offered_at, id) < (${cursor.time}, ${cursor.id})
+        ORDER BY offered_at DESC, id DESC
+        LIMIT ${limit + 1}
+      )
+      SELECT jobs.id, jobs.state, slot ->> 'label' AS circuit_label, locality, jobs.offered_at,
         accept_seconds, arrival_seconds, decline_reason
-      FROM get_pulse_dispatches(${userId}, ${windowDays}, ${now}) AS jobs
+      FROM jobs
       JOIN dispatches ON dispatches.id = jobs.id
       JOIN sites ON sites.id = dispatches.site_id
       JOIN signature_events AS events
         ON (events.sphere_id, events.id) = (dispatches.sphere_id, dispatches.event_id)
-      WHERE NOT is_open(jobs.state) AND (offered_at, jobs.id) < (${cursor.time}, ${cursor.id})
-      ORDER BY offered_at DESC, jobs.id DESC
-      LIMIT ${limit + 1}`,
+      ORDER BY jobs.offered_at DESC, jobs.id DESC`,
   );
 }

@@ -20,11 +20,15 @@ export function findSiteSummaries(
         JOIN panels ON panels.id = slots.panel_id
         WHERE site_id = sites.id AND label <> ''
       ) AS circuits
-      WHERE company_id = ${companyId} AND matches_search(sites, ${search})
-        AND COALESCE((state = 'handed_off') = ${handedOff}, true)
-        AND (updated_at, id) < (${cursor.time}, ${cursor.id})
-      ORDER BY updated_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM sites
+        WHERE company_id = ${companyId}
+          AND search_text LIKE ALL(ARRAY(SELECT build_search_patterns(${search})))
+          AND COALESCE((state = 'handed_off') = ${handedOff}, true)
+          AND (updated_at, id) < (${cursor.time}, ${cursor.id})
+        ORDER BY updated_at DESC, id DESC
+        LIMIT ${limit + 1}))
+      ORDER BY updated_at DESC, id DESC`,
   );
 }
 
@@ -35,7 +39,8 @@ export function countSites(db, companyId, search) {
       SELECT count(*) FILTER (WHERE state <> 'handed_off') AS in_progress_count,
         count(*) FILTER (WHERE state = 'handed_off') AS handed_off_count
       FROM sites
-      WHERE company_id = ${companyId} AND matches_search(sites, ${search})`,
+      WHERE company_id = ${companyId}
+        AND search_text LIKE ALL(ARRAY(SELECT build_search_patterns(${search})))`,
   );
 }
 
