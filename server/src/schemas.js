@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
+import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
 export const PARTNER_TRADES = [
@@ -10,6 +10,7 @@ export const PARTNER_TRADES = [
 ];
 export const COMPANY_TRADES = [...PARTNER_TRADES, 'electrical'];
 export const ROLES = ['technician', 'hub_electrician'];
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // Valibot's default messages quote the received value, which can be a password or a token.
 v.setGlobalMessage(issue => {
@@ -50,6 +51,19 @@ export function createIntegerSchema(minValue, maxValue) {
   );
 }
 
+/** Checks the length before the items, because one megabyte of JSON holds 300,000 invalid items. */
+export function createArraySchema(itemSchema, maxLength) {
+  return v.pipe(
+    v.unknown(),
+    v.check(
+      items => !Array.isArray(items) || items.length <= maxLength,
+      `length must be <=${maxLength}`,
+    ),
+    v.array(itemSchema),
+    v.metadata({ maxItems: maxLength }),
+  );
+}
+
 export const integerSchema = v.pipe(v.number(), v.integer());
 export const uuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const idParamSchema = v.object({ id: uuidSchema });
@@ -72,10 +86,23 @@ export const timestampSchema = v.pipe(
   v.isoTimestamp('must be an ISO 8601 timestamp with an offset'),
 );
 
+/** Parses text that `timestampSchema` accepts. date-fns's parseISO is too slow for an event's series. */
+function parseTimestamp(text) {
+  const year = Number(text.slice(0, 4));
+  const monthIndex = Number(text.slice(5, 7)) - 1;
+  const day = Number(text.slice(8, 10));
+  // Date reads February 30 as a day in March.
+  if (!isExists(year, monthIndex, day)) {
+    return new Date(NaN);
+  }
+  // Date needs the offset as "+05:00", not "+05" or " +05:00".
+  return new Date(text.replace(/ (?=[+-])/, '').replace(/[+-]\d\d$/, '$&:00'));
+}
+
 /** A timestamp in a request, parsed to a Date. */
 export const dateInputSchema = v.pipe(
   timestampSchema,
-  v.transform(text => parseISO(text)),
+  v.transform(parseTimestamp),
   v.check(
     date => date.getUTCFullYear() >= 1970 && date.getUTCFullYear() <= 9000,
     'must be a calendar date from 1970 to 9000',

@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
 import { requireRecord } from '../errors.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { validateRequest } from '../http/validation.js';
 import { idParamSchema } from '../schemas.js';
@@ -21,7 +22,9 @@ export function createArticleRoutes(dependencies) {
     requireUser(dependencies),
     async c => {
       const articles = await findArticles(pool);
-      return c.json({ items: articles.map(({ slug, ...article }) => article) });
+      return sendJson(c, {
+        items: articles.map(({ slug, ...article }) => article),
+      });
     },
   );
 
@@ -36,7 +39,8 @@ export function createArticleRoutes(dependencies) {
     validateRequest('param', idParamSchema),
     async c => {
       const { id } = c.req.valid('param');
-      return c.json(
+      return sendJson(
+        c,
         requireRecord(await findArticle(pool, id), `Article ${id}`),
       );
     },

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { getClientAddress } from '../http/client-address.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation, NO_AUTHENTICATION } from '../http/openapi.js';
 import { validateJsonBody } from '../http/validation.js';
 import { getBearerToken } from './middleware.js';
@@ -43,7 +44,8 @@ export function createAuthRoutes(dependencies) {
       responseSchema: schemas.sessionSchema,
     }),
     ...validateJsonBody(schemas.redeemInvitationSchema),
-    async c => c.json(await callWithRateLimit(c, service.redeemInvitation)),
+    async c =>
+      sendJson(c, await callWithRateLimit(c, service.redeemInvitation)),
   );
 
   routes.post(
@@ -55,7 +57,7 @@ export function createAuthRoutes(dependencies) {
       responseSchema: schemas.sessionSchema,
     }),
     ...validateJsonBody(schemas.loginSchema),
-    async c => c.json(await callWithRateLimit(c, service.logIn)),
+    async c => sendJson(c, await callWithRateLimit(c, service.logIn)),
   );
 
   routes.post(
@@ -69,7 +71,10 @@ export function createAuthRoutes(dependencies) {
     ...validateJsonBody(schemas.refreshSchema),
     async c => {
       const { refreshToken } = c.req.valid('json');
-      return c.json(await service.refreshSession(dependencies, refreshToken));
+      return sendJson(
+        c,
+        await service.refreshSession(dependencies, refreshToken),
+      );
     },
   );
 

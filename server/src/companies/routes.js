@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { findSphereCompanies } from './queries.js';
 import { networkSchema } from './schemas.js';
@@ -16,7 +17,7 @@ export function createCompanyRoutes(dependencies) {
     async c => {
       const { sphereId } = c.get('user');
       const items = await findSphereCompanies(dependencies.pool, sphereId);
-      return c.json({ items });
+      return sendJson(c, { items });
     },
   );
 }

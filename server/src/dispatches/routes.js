@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { validateJsonBody, validateRequest } from '../http/validation.js';
 import {
@@ -37,7 +38,7 @@ export function createDispatchRoutes(dependencies) {
         trade,
         now: clock.now(),
       });
-      return c.json({ items });
+      return sendJson(c, { items });
     },
   );
 
@@ -52,7 +53,8 @@ export function createDispatchRoutes(dependencies) {
     validateRequest('param', idParamSchema),
     async c => {
       const { id } = c.req.valid('param');
-      return c.json(
+      return sendJson(
+        c,
         await getDispatch({ db: pool, now: clock.now() }, c.get('user'), id),
       );
     },

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { validateRequest } from '../http/validation.js';
@@ -17,7 +18,8 @@ export function createEarningRoutes(dependencies) {
     requireUser(dependencies, 'technician'),
     validateRequest('query', pageQuerySchema),
     async c =>
-      c.json(
+      sendJson(
+        c,
         await getEarningPage(dependencies, c.get('user'), c.req.valid('query')),
       ),
   );

@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authenticateApiKey } from '../api-keys/service.js';
 import { getBearerToken } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { API_KEY_AUTHENTICATION, describeOperation } from '../http/openapi.js';
 import { validateJsonBody } from '../http/validation.js';
 import { eventInputSchema, eventReceiptSchema } from './schemas.js';
@@ -30,7 +31,8 @@ export function createEventRoutes(dependencies) {
       maxMegabytes: MAX_EVENT_MEGABYTES,
     }),
     async c =>
-      c.json(
+      sendJson(
+        c,
         await receiveEvent(
           dependencies,
           c.get('sphereId'),

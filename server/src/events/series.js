@@ -2,6 +2,8 @@ const MINUTE_MS = 60 * 1000;
 const WINDOW_MS = 24 * 60 * MINUTE_MS;
 const CHART_BUCKET_COUNT = 288;
 const SPARKLINE_BUCKET_COUNT = 48;
+// A sparkline is only drawn, and a computed reading's 17 digits would triple a queue's size.
+const SPARKLINE_SIGNIFICANT_DIGITS = 3;
 
 const GAP_INTERVAL_FACTOR = 2.5;
 // Twice the chart's bucket width, so a gap marker has a bucket to itself and adds no third point.
@@ -10,9 +12,8 @@ const MAX_GAP_MS = 120 * MINUTE_MS;
 
 /** Returns the longest interval between `samples` that is not a gap, from their median interval. */
 function getGapThresholdMs(samples) {
-  const intervals = Float64Array.from(
-    samples.slice(1),
-    (sample, index) => sample.time - samples[index].time,
+  const intervals = new Float64Array(
+    samples.slice(1).map((sample, index) => sample.time - samples[index].time),
   )
     .filter(interval => interval > 0)
     .sort();
@@ -77,6 +78,12 @@ function getAmpsAt(points, time) {
   return points[nextIndex - 1].amps;
 }
 
+function roundAmps(amps) {
+  return amps === null
+    ? null
+    : Number(amps.toPrecision(SPARKLINE_SIGNIFICANT_DIGITS));
+}
+
 function buildSparkline(points, windowStart) {
   if (points.length === 0) {
     return [];
@@ -112,6 +119,6 @@ export function downsampleSeries(series, detectedAt) {
 
   return {
     series: points.map(({ time, amps }) => ({ t: new Date(time), amps })),
-    sparkline: buildSparkline(points, windowStart),
+    sparkline: buildSparkline(points, windowStart).map(roundAmps),
   };
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { sendJson } from '../http/json.js';
 import { validateRequest } from '../http/validation.js';
 import { uuidSchema } from '../schemas.js';
 import { computeSha256 } from '../secrets.js';
@@ -19,5 +20,5 @@ export async function respondIdempotently(c, dependencies, write) {
       JSON.stringify([method, path, c.req.valid('json')]),
     ),
   };
-  return c.json(await runIdempotentWrite(dependencies, request, write));
+  return sendJson(c, await runIdempotentWrite(dependencies, request, write));
 }

@@ -38,6 +38,15 @@ test('stores SQL and HTML in a finding as text', async () => {
   expect(body.dispatch.outcome.finding).toBe(finding);
 });
 
+test('counts the length of a finding in UTF-16 code units, as the app does', async () => {
+  const { technician, dispatch } = await createOnSiteDispatch();
+  const finding = '🔧'.repeat(5);
+
+  expect((await postOutcome(technician, dispatch.id, { finding })).status).toBe(
+    200,
+  );
+});
+
 test('rejects an outcome before arrival', async () => {
   const { technician, dispatch } = await createOfferedDispatch();
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { photoIdsSchema } from '../photos/schemas.js';
 import {
+  createArraySchema,
   createIntegerSchema,
   createTextSchema,
   dateInputSchema,
@@ -26,9 +27,10 @@ const partSchema = v.object({
 const reportEntries = {
   id: uuidSchema,
   category: v.picklist(CATEGORIES),
-  finding: createTextSchema(10, 2000),
+  // No minimum in a response: input counts UTF-16 code units, but JSON Schema counts code points.
+  finding: v.string(),
   workDone: createTextSchema(0, 2000),
-  parts: v.pipe(v.array(partSchema), v.maxLength(MAX_PART_COUNT)),
+  parts: createArraySchema(partSchema, MAX_PART_COUNT),
   fixed: v.boolean(),
 };
 
@@ -41,7 +43,11 @@ const outcomeEntries = {
 
 export const outcomeInputSchema = nameSchema(
   'OutcomeInput',
-  v.object({ ...outcomeEntries, occurredAt: dateInputSchema }),
+  v.object({
+    ...outcomeEntries,
+    finding: createTextSchema(10, 2000),
+    occurredAt: dateInputSchema,
+  }),
 );
 
 export const outcomeSchema = nameSchema(

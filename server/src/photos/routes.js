@@ -1,12 +1,15 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { limitBodySize, validateRequest } from '../http/validation.js';
 import { idParamSchema } from '../schemas.js';
+import { MAX_PHOTO_BYTES } from './encoding.js';
 import { photoQuerySchema, photoSchema, photoUploadSchema } from './schemas.js';
 import { readVisiblePhoto, uploadPhoto } from './service.js';
 
-const MAX_UPLOAD_MEGABYTES = 10;
+// The form's boundaries, part headers and other fields.
+const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 export function createPhotoRoutes(dependencies) {
   const routes = new Hono();
@@ -19,12 +22,13 @@ export function createPhotoRoutes(dependencies) {
       responseSchema: photoSchema,
     }),
     requireUser(dependencies),
-    limitBodySize(MAX_UPLOAD_MEGABYTES),
+    limitBodySize(MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES),
     validateRequest('form', photoUploadSchema, {
       media: 'multipart/form-data',
     }),
     async c =>
-      c.json(
+      sendJson(
+        c,
         await uploadPhoto(dependencies, c.get('user'), c.req.valid('form')),
       ),
   );

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  createArraySchema,
   dateInputSchema,
   nameSchema,
   timestampSchema,
@@ -9,8 +10,7 @@ import {
 const MAX_PHOTOS_PER_RECORD = 10;
 
 export const photoIdsSchema = v.pipe(
-  v.array(uuidSchema),
-  v.maxLength(MAX_PHOTOS_PER_RECORD),
+  createArraySchema(uuidSchema, MAX_PHOTOS_PER_RECORD),
   v.check(ids => new Set(ids).size === ids.length, 'must not repeat an ID'),
 );
 

@@ -33,7 +33,8 @@ export async function uploadPhoto(
   user,
   { id, takenAt, file },
 ) {
-  const { full, thumbnail } = await encodePhoto(await file.arrayBuffer());
+  const bytes = Buffer.from(await file.arrayBuffer());
+  const { full, thumbnail } = await encodePhoto(bytes);
 
   return runTransaction(pool, async db => {
     await queries.insertPhotoReservations(db, [id], user.id);

@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { buildPage } from '../http/pagination.js';
 import { validateRequest } from '../http/validation.js';
@@ -33,7 +34,7 @@ export function createPulseRoutes(dependencies) {
     }),
     requireTechnician,
     validateRequest('query', pulseQuerySchema),
-    async c => c.json(await computePulse(pool, getFilter(c))),
+    async c => sendJson(c, await computePulse(pool, getFilter(c))),
   );
 
   routes.get(
@@ -48,7 +49,7 @@ export function createPulseRoutes(dependencies) {
     async c => {
       const filter = getFilter(c);
       const rows = await findPastDispatches(pool, filter);
-      return c.json(buildPage(rows, filter.limit, 'offeredAt'));
+      return sendJson(c, buildPage(rows, filter.limit, 'offeredAt'));
     },
   );
 

@@ -2,6 +2,7 @@ import { upgradeWebSocket } from '@hono/node-server';
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
 import { createInvalidRequestError } from '../errors.js';
+import { sendJson } from '../http/json.js';
 import {
   describeJson,
   describeOperation,
@@ -24,7 +25,7 @@ export function createPushRoutes(dependencies) {
     requireUser(dependencies),
     async c => {
       const token = await issuePushToken(dependencies, c.get('user').sessionId);
-      return c.json({ token });
+      return sendJson(c, { token });
     },
   );
 

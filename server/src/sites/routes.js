@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { validateJsonBody, validateRequest } from '../http/validation.js';
@@ -57,7 +58,7 @@ export function createSiteRoutes(dependencies) {
     requireElectrician,
     validateRequest('query', siteQuerySchema),
     async c =>
-      c.json(await getSitePage(pool, c.get('user'), c.req.valid('query'))),
+      sendJson(c, await getSitePage(pool, c.get('user'), c.req.valid('query'))),
   );
 
   routes.get(
@@ -70,7 +71,7 @@ export function createSiteRoutes(dependencies) {
     requireElectrician,
     validateId,
     async c =>
-      c.json(await getSite(pool, c.get('user'), c.req.valid('param').id)),
+      sendJson(c, await getSite(pool, c.get('user'), c.req.valid('param').id)),
   );
 
   routes.get(
@@ -86,7 +87,7 @@ export function createSiteRoutes(dependencies) {
     async c => {
       const { id } = c.req.valid('param');
       const query = c.req.valid('query');
-      return c.json(await getRevisionPage(pool, c.get('user'), id, query));
+      return sendJson(c, await getRevisionPage(pool, c.get('user'), id, query));
     },
   );
 

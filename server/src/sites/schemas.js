@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { photoIdsSchema } from '../photos/schemas.js';
 import {
+  createArraySchema,
   createIntegerSchema,
   createTextSchema,
   dateInputSchema,
@@ -76,7 +77,7 @@ export const slotInputSchema = nameSchema(
 const panelEntries = {
   name: createTextSchema(1, 60),
   mainAmps: ratingAmpsSchema,
-  slots: v.pipe(v.array(slotSchema), v.maxLength(MAX_SLOT_NUMBER)),
+  slots: createArraySchema(slotSchema, MAX_SLOT_NUMBER),
 };
 
 const panelSchema = nameSchema(
@@ -96,7 +97,7 @@ export const siteContentSchema = v.object({
   lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
   customerFirstName: createTextSchema(1, 60),
   accessNotes: createOptionalTextSchema(1000),
-  panels: v.pipe(v.array(panelSchema), v.maxLength(MAX_PANEL_COUNT)),
+  panels: createArraySchema(panelSchema, MAX_PANEL_COUNT),
 });
 
 export const siteInputSchema = nameSchema(

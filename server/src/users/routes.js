@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
+import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
 import { validateJsonBody } from '../http/validation.js';
 import { findUser } from './queries.js';
@@ -17,7 +18,7 @@ export function createUserRoutes(dependencies) {
       responseSchema: userSchema,
     }),
     requireUser(dependencies),
-    async c => c.json(await findUser(dependencies.pool, c.get('user').id)),
+    async c => sendJson(c, await findUser(dependencies.pool, c.get('user').id)),
   );
 
   routes.patch(
@@ -30,7 +31,8 @@ export function createUserRoutes(dependencies) {
     requireUser(dependencies),
     ...validateJsonBody(profileInputSchema),
     async c =>
-      c.json(
+      sendJson(
+        c,
         await updateProfile(
           dependencies,
           c.get('user').id,
