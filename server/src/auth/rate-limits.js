@@ -30,6 +30,8 @@ async function consumePoint(pool, subject, maxFailures) {
     if (!(rejection instanceof RateLimiterRes)) {
       throw rejection;
     }
+    // A refused attempt is not a failure. Keeping its point would let a burst lock the account.
+    await limiter.reward(key);
     const seconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new ApiError(
       'rate_limited',

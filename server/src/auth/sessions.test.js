@@ -11,7 +11,8 @@ import {
   sendGet,
   sendRequest,
 } from '../../test/requests.js';
-import { clock, setUpTestServer } from '../../test/test-server.js';
+import { clock, setUpTestServer, testServer } from '../../test/test-server.js';
+import { limitFailedAttempts } from './rate-limits.js';
 
 setUpTestServer({ TRUST_PROXY: 'true' });
 
@@ -94,6 +95,33 @@ describe('sign-in rate limits', () => {
     await repeatConcurrently(10, () => postLogin(email, PASSWORD));
 
     expect((await postLogin(email, PASSWORD)).status).toBe(200);
+  });
+
+  test('does not count attempts that the limit refused', async () => {
+    const client = { email: 'burst@example.com', clientAddress: '127.0.0.5' };
+    const attempt = callback =>
+      limitFailedAttempts(testServer.dependencies, client, callback);
+    const sendRefusedAttempts = () =>
+      repeatConcurrently(10, () =>
+        expect(attempt(() => {})).rejects.toThrow('Too many'),
+      );
+    // Nesting keeps `count` attempts open while the innermost one runs.
+    const nestAttempts = count =>
+      count === 0
+        ? sendRefusedAttempts()
+        : attempt(() => nestAttempts(count - 1));
+    await nestAttempts(10);
+
+    expect(await attempt(() => 'admitted')).toBe('admitted');
+  });
+
+  test('uses only the address that the proxy appended to X-Forwarded-For', async () => {
+    const { email } = await createSignedInUser();
+    await repeatConcurrently(10, index =>
+      postLogin(email, 'incorrect', `127.0.1.${index}, 127.0.0.6`),
+    );
+
+    expect((await postLogin(email, PASSWORD, '127.0.0.6')).status).toBe(429);
   });
 
   test('refuses a client address after 100 failures across e-mail addresses', async () => {
