@@ -1,5 +1,4 @@
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import { createArticleRoutes } from './articles/routes.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createCompanyRoutes } from './companies/routes.js';
@@ -16,17 +15,8 @@ import { createPushRoutes } from './push/routes.js';
 import { createSiteRoutes } from './sites/routes.js';
 import { createUserRoutes } from './users/routes.js';
 
-function setResponseHeaders(c, next) {
-  // The app treats a response without this header, such as a captive portal's, as a network error.
-  c.header('Inrush-Api', '1');
-  // Responses hold personal data that must not outlive sign-out in the phone's HTTP cache.
-  c.header('Cache-Control', 'no-store');
-  return next();
-}
-
 export function createApp(dependencies) {
   const app = new Hono();
-  app.use(setResponseHeaders, compress());
 
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));

@@ -7,13 +7,13 @@ const systemClock = { now: () => new Date() };
 /** Returns the first argument of every service function. The caller ends `pool`. */
 export async function createDependencies(
   config,
-  { clock = systemClock, logger = createLogger() } = {},
+  { clock = systemClock, logger = createLogger(), queryTimeoutMs } = {},
 ) {
   return {
     config,
     clock,
     logger,
-    pool: await connectPool(config.databaseUrl, logger),
+    pool: await connectPool(config.databaseUrl, logger, { queryTimeoutMs }),
     photoStorage: createPhotoStorage(config.photoDirectory),
   };
 }

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { runTransaction } from '../src/database/pool.js';
 import { testServer } from './test-server.js';
 
-async function countBlockedConnections() {
+export async function countBlockedConnections() {
   const { rowCount } = await testServer.dependencies.pool.query(`
     SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`);
@@ -23,4 +23,21 @@ export function startBlockedOperations(acquireLock, operations) {
     }
     return promises;
   });
+}
+
+/** Starts `operation`, and runs `interrupt` while it waits for a lock on `table`. Returns its result. */
+export async function interruptBlockedOperation(table, operation, interrupt) {
+  const { settlement } = await runTransaction(
+    testServer.dependencies.pool,
+    async db => {
+      await db.query(`LOCK TABLE ${table}`);
+      // Handles a rejection that occurs before the lock is released.
+      const pendingSettlement = Promise.allSettled([operation()]);
+      await expect.poll(countBlockedConnections).toBe(1);
+      await interrupt();
+      return { settlement: pendingSettlement };
+    },
+  );
+  const [{ value, reason }] = await settlement;
+  return value ?? Promise.reject(reason);
 }

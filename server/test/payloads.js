@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { clock } from './test-server.js';
+import { clock } from './clock.js';
 
 export function buildEquipment(overrides) {
   return {

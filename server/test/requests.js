@@ -30,6 +30,9 @@ export async function sendRequest(
     headers: response.headers,
     body: await readBody(response),
   };
+  if (!response.headers.has('inrush-api')) {
+    throw new Error(`${method} ${path} has no Inrush-Api response header`);
+  }
   assertResponseDocumented({ method, pathname: url.pathname, ...result });
   return result;
 }

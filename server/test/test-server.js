@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { add } from 'date-fns/add';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { parseConfig } from '../src/config.js';
 import {
@@ -13,18 +12,9 @@ import {
 import { createDependencies } from '../src/dependencies.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
+import { clock } from './clock.js';
 
-let clockOffsetMs = 0;
-
-/** The server's clock. It keeps running after it is moved, and is reset before each test. */
-export const clock = {
-  now: () => new Date(Date.now() + clockOffsetMs),
-  setTime(time) {
-    clockOffsetMs = new Date(time) - Date.now();
-  },
-  /** `duration` is a date-fns duration such as `{ minutes: 15 }`. */
-  advanceBy: duration => clock.setTime(add(clock.now(), duration)),
-};
+export { clock };
 
 export const testServer = { url: null, dependencies: null, logLines: [] };
 
@@ -56,7 +46,7 @@ export function setUpTestServer(environment) {
   });
 
   beforeEach(({ onTestFailed }) => {
-    clockOffsetMs = 0;
+    clock.resetTime();
     testServer.logLines = [];
     onTestFailed(() => console.error(testServer.logLines.join('')));
   });

@@ -1,9 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-
-const MIGRATION_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
+import { MIGRATION_DIRECTORY } from './migration-status.js';
 
 /** Applies pending migrations in one transaction and returns their names. */
 export async function migrateDatabase({ pool, logger }) {

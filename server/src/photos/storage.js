@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readFile,
+  rename,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 async function syncDirectory(directory) {
@@ -22,6 +30,17 @@ export function createPhotoStorage(rootDirectory) {
   }
 
   return {
+    async assertWritable() {
+      try {
+        await mkdir(rootDirectory, { recursive: true });
+        await access(rootDirectory, constants.W_OK);
+      } catch (error) {
+        throw new Error(`Cannot write to PHOTO_DIRECTORY (${error.message})`, {
+          cause: error,
+        });
+      }
+    },
+
     readPhoto: (photoId, size) => readFile(getFilePath(photoId, size)),
 
     /** Resolves once the whole file is on disk, because the phone then deletes its copy. */

@@ -1,39 +1,16 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   createHandedOffSite,
   createOfferedDispatch,
   createTechnician,
 } from '../../test/factories.js';
 import { buildEvent } from '../../test/payloads.js';
+import { spawnServer } from '../../test/processes.js';
 import { subscribeUser, waitForMessages } from '../../test/push.js';
 import { postTransition, sendRequest } from '../../test/requests.js';
-import { setUpTestServer, testServer } from '../../test/test-server.js';
+import { setUpTestServer } from '../../test/test-server.js';
 
 setUpTestServer();
-
-/** Runs `bin/start.js` on the test file's database until the test ends. */
-async function spawnServer() {
-  const child = spawn(process.execPath, ['bin/start.js'], {
-    env: {
-      ...process.env,
-      DATABASE_URL: testServer.dependencies.config.databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exitCode = new Promise(resolve => child.once('exit', resolve));
-  function stopProcess() {
-    child.kill('SIGTERM');
-    return exitCode;
-  }
-  onTestFinished(stopProcess);
-  const [logLine] = await once(createInterface(child.stdout), 'line');
-  return { serverUrl: JSON.parse(logLine).url, stopProcess };
-}
 
 test("an event posted to one process reaches only the chosen company's socket on another", async () => {
   const [eventServer, { serverUrl }] = await Promise.all([
