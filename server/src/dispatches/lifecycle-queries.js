@@ -27,20 +27,23 @@ export async function updateDispatchProgress(db, dispatch) {
 export function findSpheresWithOverdueOffers(db, now) {
   return queryRows(
     db,
-    sql`SELECT DISTINCT sphere_id FROM dispatches WHERE state = 'offered' AND expires_at <= ${now}`,
+    sql`
+      SELECT DISTINCT sphere_id FROM dispatches
+      WHERE state = 'offered' AND expires_at <= ${now} ORDER BY sphere_id`,
   );
 }
 
 /** Skips an offer that a transition has locked; the next run sees it again if it is still open. */
-export function markOverdueOffersExpired(db, sphereId, now) {
+export function markOverdueOffersExpired(db, { sphereId, now, limit }) {
   return queryRows(
     db,
     sql`
       UPDATE dispatches SET state = 'expired', version = version + 1
-      WHERE id IN (
+      WHERE id = ANY(ARRAY(
         SELECT id FROM dispatches
         WHERE sphere_id = ${sphereId} AND state = 'offered' AND expires_at <= ${now}
-        FOR UPDATE SKIP LOCKED)
+        ORDER BY expires_at LIMIT ${limit}
+        FOR UPDATE SKIP LOCKED))
       RETURNING sphere_id, event_id, site_id, slot_id, trade`,
   );
 }
@@ -50,7 +53,7 @@ export function markDispatchCancelled(db, dispatchId, now) {
     db,
     sql`
       UPDATE dispatches SET state = 'cancelled', cancelled_at = ${now}, version = version + 1
-      WHERE id = ${dispatchId} AND is_open(state)
+      WHERE id = ${dispatchId} AND is_open(get_effective_state(state, expires_at, ${now}))
       RETURNING id`,
   );
 }
@@ -60,7 +63,7 @@ export function markSphereOffersCancelled(db, sphereId, now) {
     db,
     sql`
       UPDATE dispatches SET state = 'cancelled', cancelled_at = ${now}, version = version + 1
-      WHERE sphere_id = ${sphereId} AND state = 'offered'
+      WHERE sphere_id = ${sphereId} AND state = 'offered' AND expires_at > ${now}
       RETURNING sphere_id, event_id`,
   );
 }

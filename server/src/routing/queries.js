@@ -23,6 +23,11 @@ export function findNextCompany(
     db,
     sql`
       SELECT id, trade FROM companies
+      -- One transaction can reroute many jobs at one instant, so the count at that instant breaks a tie.
+      LEFT JOIN LATERAL (
+        SELECT offered_at, count(*) AS offer_count FROM dispatches WHERE company_id = companies.id
+        GROUP BY offered_at ORDER BY offered_at DESC LIMIT 1
+      ) AS latest ON true
       WHERE sphere_id = ${sphereId} AND trade = ${trade}
         AND EXISTS (SELECT FROM users WHERE company_id = companies.id AND deactivated_at IS NULL)
         AND id NOT IN (
@@ -30,9 +35,7 @@ export function findNextCompany(
           WHERE site_id = ${siteId} AND slot_id = ${slotId}
             AND state IN ('declined', 'expired')
             AND COALESCE(declined_at, expires_at) > ${skipAfter})
-      ORDER BY
-        (SELECT max(offered_at) FROM dispatches WHERE company_id = companies.id) NULLS FIRST,
-        name
+      ORDER BY latest.offered_at NULLS FIRST, latest.offer_count, name
       LIMIT 1`,
   );
 }
