@@ -1,3 +1,4 @@
+import { setTimeout as waitMs } from 'node:timers/promises';
 import { concurrently } from 'concurrently';
 import { createServer } from 'vite';
 import { loadConfig } from '../server/src/config.js';
@@ -6,6 +7,15 @@ import { createDatabase } from '../server/src/database/provisioning.js';
 import { createDependencies } from '../server/src/dependencies.js';
 import { createPreviewConfig } from './preview/viteConfig.mjs';
 import { seedDatabase } from './seed/index.mjs';
+
+const METRO_URL = 'http://127.0.0.1:8081';
+const POLL_INTERVAL_MS = 250;
+
+async function waitUntilReachable(url) {
+  while (!(await fetch(url).catch(() => null))) {
+    await waitMs(POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+}
 
 async function prepareDatabase(config) {
   await createDatabase(config.databaseUrl);
@@ -24,7 +34,7 @@ function printSummary({
   console.log(`
 Preview  ${previewUrl}
 API      ${serverUrl}
-Metro    http://127.0.0.1:8081
+Metro    ${METRO_URL}
 
 Test logins, all with the password ${password}
 ${logins.map(({ email, label }) => `  ${email.padEnd(26)}${label}`).join('\n')}
@@ -51,11 +61,14 @@ async function startDevelopment() {
   );
   const preview = await createServer(createPreviewConfig(serverUrl));
   await preview.listen();
-  printSummary({ previewUrl: preview.resolvedUrls.local[0], serverUrl, seed });
-
-  await result.catch(() => {
+  const exited = result.catch(() => {
     throw new Error('The server or Metro stopped; its output is above.');
   });
+
+  // Metro's banner comes first, so that it does not scroll the summary away.
+  await Promise.race([waitUntilReachable(`${METRO_URL}/status`), exited]);
+  printSummary({ previewUrl: preview.resolvedUrls.local[0], serverUrl, seed });
+  await exited;
   await preview.close();
 }
 

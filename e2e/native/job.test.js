@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { runAdminCommand } from '../support/backend';
 import {
   createDispatch,
   createElectrician,
@@ -142,4 +143,34 @@ test('a hub electrician sees a job with no buttons or payout', async () => {
 
   await screen.findByText('View only');
   expect(screen.queryByText(/Accept|Pays/)).not.toBeOnTheScreen();
+});
+
+test('a hub electrician is told when the open job has closed', async () => {
+  const technician = await createTechnician();
+  const job = await createDispatch(technician);
+  await launchSignedIn(await createElectrician(technician.sphere), {
+    timing: { pollIntervalMs: 1000 },
+  });
+  await pressControl('Barn well');
+  await screen.findByText('Equipment');
+
+  await runAdminCommand('dispatch cancel', { id: job.id });
+
+  expect(
+    await screen.findByRole('heading', { name: 'No longer available' }),
+  ).toBeOnTheScreen();
+});
+
+test('a typed decline reason survives closing the sheet', async () => {
+  await openOffer();
+  await pressControl('Decline');
+  await pressControl('Other', 'radio');
+  await fillField('Your reason', 'Truck is in the shop');
+
+  await pressControl('Keep offer');
+  await pressControl('Decline');
+
+  expect(await screen.findByLabelText('Your reason')).toHaveDisplayValue(
+    'Truck is in the shop',
+  );
 });

@@ -83,6 +83,7 @@ const SectionedList = ({
 
   return (
     <FlashList
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}

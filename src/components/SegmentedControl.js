@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 const COLORS_BY_SURFACE = {
   card: {
     track: 'neutralTint',
-    label: 'textMuted',
+    label: 'text',
     selected: 'primary',
     selectedLabel: 'onPrimary',
   },

@@ -65,22 +65,22 @@ const JobDetails = ({ job, isSiteFirst }) => (
   </>
 );
 
-const JobScreen = ({ navigation, route }) => {
-  const { dispatchId } = route.params;
-  const user = useSelector(selectUser);
-  const job = useJob(dispatchId);
+/** A job that is not cached yet, or no longer is. Its own request finds out which. */
+const UncachedJob = ({ dispatchId, onBack }) => {
   const request = useRequest(fetchJob, dispatchId);
 
-  if (!job) {
-    return (
-      <Screen header={<Header title="Job" onBack={navigation.goBack} />}>
-        <ScrollContent>
-          <LoadingState request={request} hasBody />
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  return (
+    <Screen header={<Header title="Job" onBack={onBack} />}>
+      <ScrollContent>
+        <LoadingState request={request} hasBody />
+      </ScrollContent>
+    </Screen>
+  );
+};
 
+const CachedJob = ({ job }) => {
+  const user = useSelector(selectUser);
+  const request = useRequest(fetchJob, job.id);
   const isActionable = user.role === 'technician' && isInQueue(job, user);
 
   return (
@@ -102,6 +102,17 @@ const JobScreen = ({ navigation, route }) => {
         )}
       </ScrollContent>
     </Screen>
+  );
+};
+
+const JobScreen = ({ navigation, route }) => {
+  const { dispatchId } = route.params;
+  const job = useJob(dispatchId);
+
+  return job ? (
+    <CachedJob job={job} />
+  ) : (
+    <UncachedJob dispatchId={dispatchId} onBack={navigation.goBack} />
   );
 };
 

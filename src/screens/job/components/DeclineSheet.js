@@ -37,13 +37,17 @@ const ReasonOption = ({ label, isSelected, onPress }) => (
   </Touchable>
 );
 
-const DeclineSheet = ({ onDecline, onClose }) => {
+/** Stays mounted while closed, so that a typed reason survives dismissing the sheet. */
+const DeclineSheet = ({ isOpen, onDecline, onClose }) => {
   const form = useForm({
     schema: declineFormSchema,
     initialValues: { choice: null, otherReason: '' },
     onSubmit: onDecline,
   });
 
+  if (!isOpen) {
+    return null;
+  }
   return (
     <Sheet
       title="Why are you declining?"

@@ -74,8 +74,9 @@ const JobActions = ({ job }) => {
           onPress: () => dispatch(queueTransition(job.id, { action })),
         }}
       />
-      {isOffer && isDeclining && (
+      {isOffer && (
         <DeclineSheet
+          isOpen={isDeclining}
           onDecline={handleDecline}
           onClose={() => setIsDeclining(false)}
         />

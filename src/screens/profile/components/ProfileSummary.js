@@ -6,12 +6,21 @@ import { TRADE_LABELS } from '../../../domain/labels';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/formatText';
 
+const MAX_DISPLAY_SIZE_LENGTH = 24;
+
 const ProfileSummary = ({ user }) => (
   <HeaderExtension>
     <View style={styles.row}>
       <Avatar isLarge displayName={user.displayName} photoId={user.photoId} />
       <View style={styles.text}>
-        <Text variant="display" color="onHeader">
+        <Text
+          variant={
+            user.displayName.length > MAX_DISPLAY_SIZE_LENGTH
+              ? 'title'
+              : 'display'
+          }
+          color="onHeader"
+        >
           {user.displayName}
         </Text>
         <Text variant="caption" color="onHeaderMuted">
