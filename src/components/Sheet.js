@@ -6,9 +6,17 @@ import Text from './Text';
 
 /**
  * A bottom sheet that is open while it is mounted. Dismissing it calls `onClose`, unless
- * `onRequestClose` returns false.
+ * `onRequestClose` returns false. `footer` stays in view while the content scrolls.
  */
-const Sheet = ({ title, detail, onRequestClose, onClose, children }) => {
+const Sheet = ({
+  title,
+  detail,
+  footer,
+  scrollViewRef,
+  onRequestClose,
+  onClose,
+  children,
+}) => {
   const styles = useStyles();
   const sheetRef = useRef(null);
   // ActionSheet keeps calling the first onRequestClose that it received.
@@ -35,6 +43,7 @@ const Sheet = ({ title, detail, onRequestClose, onClose, children }) => {
       onClose={onClose}
     >
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -46,6 +55,7 @@ const Sheet = ({ title, detail, onRequestClose, onClose, children }) => {
         </View>
         {children}
       </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </ActionSheet>
   );
 };
@@ -63,6 +73,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 }));
 
 export default Sheet;

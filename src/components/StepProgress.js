@@ -51,7 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.card,
   },
-  step: { flexGrow: 1, gap: spacing.xs },
+  step: { flexGrow: 1, minWidth: '16%', gap: spacing.xs },
   bar: {
     height: 4,
     borderRadius: radii.pill,
