@@ -1,7 +1,15 @@
 import { getIn, useFormik, useFormikContext } from 'formik';
 import { useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import * as v from 'valibot';
 import { getFieldErrors } from '../domain/validation';
+
+function announceFirstError(errors) {
+  const [message] = Object.values(errors);
+  if (message) {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
 
 /**
  * Returns a Formik form that validates with the valibot `schema`; its `errors` are keyed by dot
@@ -27,6 +35,7 @@ export function useForm({ schema, initialValues, onSubmit }) {
   const submitForm = async () => {
     if (!isSubmittingRef.current) {
       isSubmittingRef.current = true;
+      announceFirstError(getFieldErrors(schema, form.values));
       await form.submitForm();
       isSubmittingRef.current = false;
     }

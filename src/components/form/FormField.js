@@ -31,7 +31,6 @@ const FormField = ({ name, label, hint, style, children }) => {
       {error && (
         <IconLabel
           role="alert"
-          aria-live="polite"
           icon="alert-circle"
           label={error}
           color="danger"
