@@ -1,4 +1,4 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useColors } from '../theme';
 
 /** `request` comes from `useRequest`. ScrollView passes its content through the remaining props. */
@@ -12,9 +12,15 @@ const PullToRefresh = ({ request, ...props }) => {
       tintColor={colors.inputBorder}
       colors={[colors.primary]}
       progressBackgroundColor={colors.card}
+      style={styles.control}
       {...props}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // iOS draws the spinner behind the content, where HeaderExtension would cover it.
+  control: { zIndex: 1 },
+});
 
 export default PullToRefresh;
