@@ -80,6 +80,7 @@ const CameraModal = ({ onCapture, onClose }) => {
       />
       {capture.uri && (
         <Image
+          accessible
           aria-label="The photo you took"
           source={{ uri: capture.uri }}
           resizeMode="contain"

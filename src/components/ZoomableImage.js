@@ -63,6 +63,7 @@ const ZoomableImage = ({ uri, label }) => {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.fill}>
         <Animated.Image
+          accessible
           aria-label={label}
           source={{ uri }}
           resizeMode="contain"
