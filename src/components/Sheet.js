@@ -4,6 +4,14 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles, radii, spacing } from '../theme';
 import Text from './Text';
 
+// Arrives in about 230 ms. The default spring, with a mass of 4, takes twice as long.
+const OPEN_SPRING = {
+  mass: 1,
+  damping: 55,
+  stiffness: 900,
+  overshootClamping: true,
+};
+
 /**
  * A bottom sheet that is open while it is mounted. Dismissing it calls `onClose`, unless
  * `onRequestClose` returns false. `footer` stays in view while the content scrolls.
@@ -34,6 +42,7 @@ const Sheet = ({
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      openAnimationConfig={OPEN_SPRING}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.55}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
