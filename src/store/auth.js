@@ -26,12 +26,14 @@ const storeAndOpenSession =
 
 const clearStoredSession =
   lastSignOut =>
-  (dispatch, getState, { persistence, platform }) =>
-    Promise.all([
+  async (dispatch, getState, { persistence, platform }) => {
+    await Promise.all([
       persistence.removeCollections(CACHE_COLLECTIONS),
       persistence.writeSession({ lastSignOut }),
       platform.tokenStorage.clearTokens(),
     ]);
+    await dispatch(deleteUnreferencedFiles());
+  };
 
 /** Opens the stored session, if there is one, without using the network. */
 export const restoreSession =
@@ -99,6 +101,5 @@ export const signOut =
       };
       dispatch(signedOut(lastSignOut));
       await dispatch(clearStoredSession(lastSignOut));
-      await dispatch(deleteUnreferencedFiles());
     });
   };
