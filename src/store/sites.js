@@ -80,9 +80,12 @@ export function getSiteRemovalChanges(state, siteId) {
       responses[key] = { ...response, data: { ...response.data, items } };
     }
   }
-  const draft = selectStoredDraft(state, siteId);
+  const { draft, rejection } = selectSiteRecords(state, siteId);
   return {
     responses,
+    // There is no other version left to choose.
+    rejections:
+      rejection?.code === 'site_changed' ? toDeletions([rejection]) : {},
     sites: { [siteId]: null },
     siteDrafts: hasLocalInput(draft) ? {} : toDeletions([draft]),
   };

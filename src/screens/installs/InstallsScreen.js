@@ -23,7 +23,7 @@ const InstallsScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const [siteToDelete, setSiteToDelete] = useState(null);
   const search = cleanText(searchText.slice(0, MAX_SEARCH_LENGTH));
-  const { sections, request, paging, fetchedAt } = useSiteList(search);
+  const { sections, hasRows, request, paging, fetchedAt } = useSiteList(search);
 
   const renderSite = useCallback(
     site =>
@@ -49,15 +49,17 @@ const InstallsScreen = ({ navigation }) => {
         request={request}
         paging={paging}
         renderItem={renderSite}
-        bottomInset={sizes.control + spacing.lg}
+        bottomInset={hasRows ? sizes.control + spacing.lg : 0}
         header={
           <>
             <ConnectionBanner request={request} fetchedAt={fetchedAt} />
-            <SearchField
-              label="Search address or customer"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            {(hasRows || searchText !== '') && (
+              <SearchField
+                label="Search address or customer"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )}
           </>
         }
         emptyState={<EmptyInstalls isSearching={search !== ''} />}
@@ -66,7 +68,7 @@ const InstallsScreen = ({ navigation }) => {
         icon="plus"
         label="New install"
         onPress={startInstall}
-        style={styles.newButton}
+        style={hasRows ? styles.floatingButton : styles.dockedButton}
       />
       {siteToDelete && (
         <DeleteDraftSheet
@@ -79,7 +81,9 @@ const InstallsScreen = ({ navigation }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  newButton: {
+  // A floating button would cover an empty or error state on a short screen.
+  dockedButton: { margin: spacing.lg, marginTop: spacing.sm },
+  floatingButton: {
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,

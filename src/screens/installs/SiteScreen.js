@@ -1,9 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { applySiteEntries, hasUnqueuedEdits } from '../../domain/sites';
+import {
+  applySiteEntries,
+  hasUnqueuedEdits,
+  isSiteHandedOff,
+} from '../../domain/sites';
 import { useRequest } from '../../hooks/useRequest';
 import { refreshSite, selectSiteRecords } from '../../store/sites';
 import { joinDetails } from '../../utils/formatText';
@@ -17,6 +23,16 @@ const SiteScreen = ({ navigation, route }) => {
   const records = useSelector(state => selectSiteRecords(state, siteId));
   const request = useRequest(refreshSite, siteId);
   const site = applySiteEntries(records);
+  const isFocused = useIsFocused();
+  const isHandoffRefused =
+    Boolean(records.rejection) && !isSiteHandedOff(records);
+
+  // The site is still in progress, and the wizard names the cause.
+  useEffect(() => {
+    if (isHandoffRefused && isFocused) {
+      navigation.replace('Install', { siteId });
+    }
+  }, [isFocused, isHandoffRefused, navigation, siteId]);
 
   if (!site) {
     return <SiteLoadingScreen request={request} />;

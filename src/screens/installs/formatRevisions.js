@@ -8,14 +8,10 @@ const VALUE_FORMATTERS = {
   breakerAmps: formatAmps,
   equipmentType: type => EQUIPMENT_TYPE_LABELS[type],
 };
-const ADDITION_TEXTS = {
-  panel_added: 'Panel added',
-  slot_added: 'Breaker added',
+const ADDITION_LABELS = {
+  panel_added: 'Panel',
+  slot_added: 'Breaker',
 };
-
-function formatValue(field, value) {
-  return value === null ? 'none' : (VALUE_FORMATTERS[field] ?? String)(value);
-}
 
 function describePhotoChange({ before, after }) {
   const addedCount = after.filter(id => !before.includes(id)).length;
@@ -24,20 +20,26 @@ function describePhotoChange({ before, after }) {
     joinDetails(
       addedCount > 0 && `${addedCount} added`,
       removedCount > 0 && `${removedCount} removed`,
-    ) || 'reordered'
+    ) || 'Reordered'
   );
 }
 
+/** Returns `{ label, value, previousValue }`. Only a replaced value has `previousValue`. */
 function describeChange(change) {
   const { type, field, before, after } = change;
   if (!field) {
-    return ADDITION_TEXTS[type];
+    return { label: ADDITION_LABELS[type], value: 'Added' };
   }
-  const difference =
-    field === 'photoIds'
-      ? describePhotoChange(change)
-      : `${formatValue(field, before)} → ${formatValue(field, after)}`;
-  return `${SITE_FIELD_LABELS[field]}: ${difference}`;
+  const label = SITE_FIELD_LABELS[field];
+  if (field === 'photoIds') {
+    return { label, value: describePhotoChange(change) };
+  }
+  const formatValue = VALUE_FORMATTERS[field] ?? String;
+  return {
+    label,
+    value: after === null ? 'Removed' : formatValue(after),
+    previousValue: before === null ? undefined : formatValue(before),
+  };
 }
 
 function getSubject({ panel, slot }) {
@@ -50,13 +52,13 @@ function getSubject({ panel, slot }) {
     : { id: 'site', title: 'Site' };
 }
 
-/** Returns a `{ id, title, detail, lines }` for the site and each panel or slot that `changes` affect. */
+/** Returns a `{ id, title, detail, fields }` for the site and each panel or slot that `changes` affect. */
 export function groupChanges(changes) {
   const groups = new Map();
   for (const change of changes) {
     const subject = getSubject(change);
-    const group = groups.get(subject.id) ?? { ...subject, lines: [] };
-    group.lines.push(describeChange(change));
+    const group = groups.get(subject.id) ?? { ...subject, fields: [] };
+    group.fields.push(describeChange(change));
     groups.set(subject.id, group);
   }
   return [...groups.values()];

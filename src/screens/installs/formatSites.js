@@ -23,8 +23,13 @@ export function describePanel({ mainAmps, slots }) {
   );
 }
 
-export function describeEquipment({ type, make, model }) {
-  return joinDetails(EQUIPMENT_TYPE_LABELS[type], `${make} ${model}`.trim());
+/** Omits a type that would only repeat the slot's label before a make and model. */
+export function describeEquipment({ label, equipment: { type, make, model } }) {
+  const typeLabel = EQUIPMENT_TYPE_LABELS[type];
+  return (
+    joinDetails(typeLabel !== label && typeLabel, `${make} ${model}`.trim()) ||
+    typeLabel
+  );
 }
 
 export function describeSensorProgress({ sensorCount, circuitCount }) {

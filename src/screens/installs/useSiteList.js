@@ -62,6 +62,7 @@ export function useSiteList(search) {
 
   return {
     sections,
+    hasRows: rows.length > 0,
     paging: isOffline ? undefined : paging,
     request: isSearching ? searchRequest : listRequest,
     fetchedAt: response?.fetchedAt,

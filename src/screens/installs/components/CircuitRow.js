@@ -1,12 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ListRow from '../../../components/ListRow';
 import Thumbnail from '../../../containers/Thumbnail';
 import { getSlotName } from '../../../domain/slots';
 import SlotTile from './SlotTile';
 
-/** With `hasPhoto`, the equipment's first photo precedes `trailing`. */
+const MIN_WIDTH_FOR_PHOTO = 350;
+
+/** With `hasPhoto`, the equipment's first photo precedes `trailing` where the text leaves room. */
 const CircuitRow = ({ slot, tone, hasPhoto, trailing, onSelect, ...props }) => {
-  const photoId = hasPhoto && slot.equipment?.photoIds[0];
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_PHOTO;
+  const photoId = hasPhoto && hasRoom && slot.equipment?.photoIds[0];
 
   return (
     <ListRow

@@ -26,10 +26,7 @@ const CircuitSheet = ({ slot, onClose }) => {
       onClose={onClose}
     >
       <Detail label="Sensor ID" value={sensorId} />
-      <Detail
-        label="Equipment"
-        value={equipment && describeEquipment(equipment)}
-      />
+      <Detail label="Equipment" value={equipment && describeEquipment(slot)} />
       <Detail label="Serial" value={equipment?.serial} />
       {equipment?.photoIds.length > 0 && (
         <PhotoGrid photoIds={equipment.photoIds} />

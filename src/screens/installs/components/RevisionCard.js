@@ -8,6 +8,27 @@ import { joinDetails } from '../../../utils/formatText';
 import { formatDate, formatTime } from '../../../utils/formatTime';
 import { groupChanges } from '../formatRevisions';
 
+const FieldChange = ({ label, value, previousValue }) => (
+  <View
+    accessible
+    role="group"
+    aria-label={`${label}: ${value}${previousValue ? `, was ${previousValue}` : ''}`}
+    style={styles.field}
+  >
+    <Text variant="captionStrong" color="textMuted" style={styles.label}>
+      {label}
+    </Text>
+    <View style={styles.values}>
+      {previousValue && (
+        <Text color="textMuted" style={styles.previousValue}>
+          {previousValue}
+        </Text>
+      )}
+      <Text>{value}</Text>
+    </View>
+  </View>
+);
+
 const RevisionCard = ({ revision }) => (
   <RowGroup>
     <ListRow
@@ -19,18 +40,16 @@ const RevisionCard = ({ revision }) => (
         `${formatDate(revision.createdAt)}, ${formatTime(revision.createdAt)}`,
       )}
     />
-    {groupChanges(revision.changes).map(({ id, title, detail, lines }) => (
-      <View key={id} accessible style={styles.group}>
+    {groupChanges(revision.changes).map(({ id, title, detail, fields }) => (
+      <View key={id} style={styles.group}>
         <Text variant="bodyStrong">{title}</Text>
         {detail && (
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
         )}
-        {lines.map(line => (
-          <Text key={line} style={styles.line}>
-            {line}
-          </Text>
+        {fields.map(field => (
+          <FieldChange key={field.label} {...field} />
         ))}
       </View>
     ))}
@@ -39,7 +58,10 @@ const RevisionCard = ({ revision }) => (
 
 const styles = StyleSheet.create({
   group: { paddingVertical: spacing.md },
-  line: { marginTop: spacing.xs },
+  field: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+  label: { width: '28%', paddingTop: 2 },
+  values: { flex: 1, gap: 2 },
+  previousValue: { textDecorationLine: 'line-through' },
 });
 
 export default RevisionCard;

@@ -30,7 +30,7 @@ const MappedCircuitRow = props => {
     <CircuitRow
       hasPhoto
       hasChevron
-      subtitle={equipment ? describeEquipment(equipment) : sensorId}
+      subtitle={equipment ? describeEquipment(props.slot) : sensorId}
       {...props}
     />
   );

@@ -5,7 +5,11 @@ import EmptyState from '../../../../components/EmptyState';
 import ProgressBar from '../../../../components/ProgressBar';
 import ScrollContent from '../../../../components/ScrollContent';
 import Text from '../../../../components/Text';
-import { isCircuit, listSlots } from '../../../../domain/circuits';
+import {
+  countCircuits,
+  isCircuit,
+  listSlots,
+} from '../../../../domain/circuits';
 import { STEP_INDEXES } from '../../../../domain/installSteps';
 import { spacing } from '../../../../theme';
 import CircuitList from '../../components/CircuitList';
@@ -13,9 +17,11 @@ import { useWizard } from '../WizardContext';
 import StepNotices from './StepNotices';
 import StepScreen from './StepScreen';
 
-/** A step that lists the circuits. Pressing a `Row` opens `createEditor(slot)`. */
-const CircuitStep = ({ progress, progressText, Row, createEditor }) => {
+/** A step that lists the circuits. `countName` is its count in `countCircuits`, and a `Row` opens `createEditor(slot)`. */
+const CircuitStep = ({ countName, describeProgress, Row, createEditor }) => {
   const { draft, goToStep, setEditor } = useWizard();
+  const counts = countCircuits(draft.panels);
+  const progress = counts[countName] / Math.max(counts.circuitCount, 1);
   const openEditor = useCallback(
     slot => setEditor(createEditor(slot)),
     [createEditor, setEditor],
@@ -29,7 +35,7 @@ const CircuitStep = ({ progress, progressText, Row, createEditor }) => {
           <View style={styles.progress}>
             <ProgressBar progress={progress} />
             <Text variant="caption" color="textMuted">
-              {progressText}
+              {describeProgress(counts)}
             </Text>
           </View>
         ) : (

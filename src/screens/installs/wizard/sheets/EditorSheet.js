@@ -1,9 +1,10 @@
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import ButtonRow from '../../../../components/ButtonRow';
 import DiscardSheet from '../../../../components/DiscardSheet';
 import ErrorNotice from '../../../../components/ErrorNotice';
 import Sheet from '../../../../components/Sheet';
+import { useChangeEffect } from '../../../../hooks/useChangeEffect';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
 import { useWizard } from '../WizardContext';
 
@@ -20,10 +21,16 @@ const EditorSheet = ({
   ...sheetProps
 }) => {
   const { editor, autosaveDraft, setEditor } = useWizard();
+  const scrollViewRef = useRef(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   // Otherwise the second tap of a double tap would also save the next circuit.
   const hasJustContinued = useDebouncedValue(editor) !== editor;
   const disabled = isBusy || (hasJustContinued && !form.dirty);
+
+  // Each sheet starts with its required fields, so the top has a submit's error or the next circuit.
+  useChangeEffect(form.submitCount, () =>
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false }),
+  );
 
   const handleRequestClose = () => {
     const needsConfirmation = form.hasUnsavedInput || isBusy;
@@ -43,13 +50,8 @@ const EditorSheet = ({
     onPress: form.submitAndContinue,
   };
 
-  return (
-    <Sheet
-      {...sheetProps}
-      onRequestClose={handleRequestClose}
-      onClose={() => setEditor(null)}
-    >
-      <FormikProvider value={form}>{children}</FormikProvider>
+  const footer = (
+    <>
       {form.submitError && <ErrorNotice code={form.submitError.code} />}
       {continueLabel ? (
         <ButtonRow
@@ -59,6 +61,18 @@ const EditorSheet = ({
       ) : (
         <ButtonRow primary={{ ...saveButton, label: saveLabel }} />
       )}
+    </>
+  );
+
+  return (
+    <Sheet
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+      {...sheetProps}
+      onRequestClose={handleRequestClose}
+      onClose={() => setEditor(null)}
+    >
+      <FormikProvider value={form}>{children}</FormikProvider>
       {/* On iOS, a modal opens over a sheet only when it is rendered inside it. */}
       {isConfirmingDiscard && (
         <DiscardSheet

@@ -5,6 +5,7 @@ import FormField from '../../../../components/form/FormField';
 import FormTextField from '../../../../components/form/FormTextField';
 import PhotoPicker from '../../../../containers/PhotoPicker';
 import { isCircuit } from '../../../../domain/circuits';
+import { suggestEquipmentType } from '../../../../domain/circuitSuggestions';
 import { EQUIPMENT_TYPE_LABELS } from '../../../../domain/labels';
 import { MAX_PHOTO_COUNT } from '../../../../domain/outcomes';
 import { setEquipment } from '../../../../domain/panelEdits';
@@ -32,7 +33,9 @@ const EquipmentSheet = () => {
   });
   const { type, photos } = form.values;
   const isTypeSuggested =
-    !slot.equipment && type !== null && type === form.initialValues.type;
+    !slot.equipment &&
+    type !== null &&
+    type === suggestEquipmentType(slot.label);
 
   // Unlike setValues, this reads the latest state, so photos added between renders all stay.
   const updatePhotos = getPhotos =>

@@ -90,7 +90,7 @@ const SlotFields = ({ mainAmps, isNew }) => {
         ))}
       </View>
       <Text variant="caption" color="textMuted">
-        With no label, a breaker is not monitored and needs no sensor.
+        No label means not monitored: it needs no sensor.
       </Text>
     </>
   );

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { countCircuits } from '../../../../domain/circuits';
 import CircuitRow from '../../components/CircuitRow';
 import {
   describeEquipment,
@@ -8,7 +7,6 @@ import {
 import CircuitStep from '../components/CircuitStep';
 import CompletionMark from '../components/CompletionMark';
 import { createEquipmentEditor } from '../editors';
-import { useWizard } from '../WizardContext';
 
 const EquipmentRow = memo(props => {
   const { equipment } = props.slot;
@@ -16,24 +14,20 @@ const EquipmentRow = memo(props => {
   return (
     <CircuitRow
       hasPhoto
-      subtitle={equipment ? describeEquipment(equipment) : 'No equipment yet'}
+      subtitle={equipment ? describeEquipment(props.slot) : 'No equipment yet'}
       trailing={<CompletionMark isComplete={Boolean(equipment)} action="Add" />}
       {...props}
     />
   );
 });
 
-const EquipmentStep = () => {
-  const counts = countCircuits(useWizard().draft.panels);
-
-  return (
-    <CircuitStep
-      progress={counts.equipmentCount / Math.max(counts.circuitCount, 1)}
-      progressText={describeEquipmentProgress(counts)}
-      Row={EquipmentRow}
-      createEditor={createEquipmentEditor}
-    />
-  );
-};
+const EquipmentStep = () => (
+  <CircuitStep
+    countName="equipmentCount"
+    describeProgress={describeEquipmentProgress}
+    Row={EquipmentRow}
+    createEditor={createEquipmentEditor}
+  />
+);
 
 export default EquipmentStep;

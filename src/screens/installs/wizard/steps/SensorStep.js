@@ -1,11 +1,9 @@
 import { memo } from 'react';
-import { countCircuits } from '../../../../domain/circuits';
 import CircuitRow from '../../components/CircuitRow';
 import { describeSensorProgress } from '../../formatSites';
 import CircuitStep from '../components/CircuitStep';
 import CompletionMark from '../components/CompletionMark';
 import { createSensorEditor } from '../editors';
-import { useWizard } from '../WizardContext';
 
 const SensorRow = memo(({ slot, onSelect }) => (
   <CircuitRow
@@ -18,17 +16,13 @@ const SensorRow = memo(({ slot, onSelect }) => (
   />
 ));
 
-const SensorStep = () => {
-  const counts = countCircuits(useWizard().draft.panels);
-
-  return (
-    <CircuitStep
-      progress={counts.sensorCount / Math.max(counts.circuitCount, 1)}
-      progressText={describeSensorProgress(counts)}
-      Row={SensorRow}
-      createEditor={createSensorEditor}
-    />
-  );
-};
+const SensorStep = () => (
+  <CircuitStep
+    countName="sensorCount"
+    describeProgress={describeSensorProgress}
+    Row={SensorRow}
+    createEditor={createSensorEditor}
+  />
+);
 
 export default SensorStep;
