@@ -146,6 +146,29 @@ describe('a photo', () => {
     );
   });
 
+  test('in a URL-encoded form is refused by its content type', async () => {
+    const { body } = await sendRequest('POST', '/photos', {
+      token: technician.accessToken,
+      body: new URLSearchParams({ id: randomUUID() }),
+    });
+
+    expect(body.details).toMatchObject([{ path: 'content-type' }]);
+  });
+
+  test('in a form of over 100 parts is refused', async () => {
+    const body = new FormData();
+    Array(101)
+      .fill('')
+      .forEach(value => body.append('id', value));
+
+    const response = await sendRequest('POST', '/photos', {
+      token: technician.accessToken,
+      body,
+    });
+
+    expect(response.status).toBe(413);
+  });
+
   test('in SVG is refused', async () => {
     const bytes = Buffer.from('<svg width="10000" height="10000"></svg>');
 

@@ -23,13 +23,11 @@ function rejectUndecodableFile() {
 }
 
 function encodeJpeg(bytes, longEdge) {
-  return limitConcurrency(() =>
-    sharp(bytes, { autoOrient: true })
-      .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .toBuffer(),
-  );
+  return sharp(bytes, { autoOrient: true })
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
 }
 
 /** Reads only the header, so an oversized image is refused before it is decoded. */
@@ -62,8 +60,10 @@ async function assertWithinLimits(bytes) {
 /** Decodes the Buffer `bytes` and returns `{ full, thumbnail }` as upright JPEGs with no metadata. */
 export async function encodePhoto(bytes) {
   await assertWithinLimits(bytes);
-  const full = await encodeJpeg(bytes, FULL_LONG_EDGE).catch(
-    rejectUndecodableFile,
-  );
-  return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_LONG_EDGE) };
+  return limitConcurrency(async () => {
+    const full = await encodeJpeg(bytes, FULL_LONG_EDGE).catch(
+      rejectUndecodableFile,
+    );
+    return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_LONG_EDGE) };
+  });
 }

@@ -2,14 +2,11 @@ import { Hono } from 'hono';
 import { requireUser } from '../auth/middleware.js';
 import { sendJson } from '../http/json.js';
 import { describeOperation } from '../http/openapi.js';
-import { limitBodySize, validateRequest } from '../http/validation.js';
+import { validateMultipartBody, validateRequest } from '../http/validation.js';
 import { idParamSchema } from '../schemas.js';
 import { MAX_PHOTO_BYTES } from './encoding.js';
 import { photoQuerySchema, photoSchema, photoUploadSchema } from './schemas.js';
 import { readVisiblePhoto, uploadPhoto } from './service.js';
-
-// The form's boundaries, part headers and other fields.
-const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 export function createPhotoRoutes(dependencies) {
   const routes = new Hono();
@@ -22,9 +19,8 @@ export function createPhotoRoutes(dependencies) {
       responseSchema: photoSchema,
     }),
     requireUser(dependencies),
-    limitBodySize(MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES),
-    validateRequest('form', photoUploadSchema, {
-      media: 'multipart/form-data',
+    ...validateMultipartBody(photoUploadSchema, {
+      maxFileBytes: MAX_PHOTO_BYTES,
     }),
     async c =>
       sendJson(
