@@ -2,7 +2,7 @@ import { add } from 'date-fns/add';
 
 let offsetMs = 0;
 
-/** The test server's clock. It keeps running after it is moved, and is reset before each test. */
+/** The test server's clock. It keeps running after it is moved, and is reset after each test. */
 export const clock = {
   now: () => new Date(Date.now() + offsetMs),
   setTime(time) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { parseConfig } from '../src/config.js';
 import {
   createDatabase,
@@ -46,10 +46,11 @@ export function setUpTestServer(environment) {
   });
 
   beforeEach(({ onTestFailed }) => {
-    clock.resetTime();
     testServer.logLines = [];
     onTestFailed(() => console.error(testServer.logLines.join('')));
   });
+
+  afterEach(() => clock.resetTime());
 
   afterAll(async () => {
     const { pool, config } = testServer.dependencies;
