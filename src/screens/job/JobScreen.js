@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import OutcomeDetails from '../../containers/OutcomeDetails';
+import SiteCard from '../../containers/SiteCard';
 import { hasDetail, isInQueue, isOverdueOffer } from '../../domain/dispatches';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useRequest } from '../../hooks/useRequest';
@@ -20,7 +21,6 @@ import EvidenceCard from './components/EvidenceCard';
 import JobActions from './components/JobActions';
 import JobHeader from './components/JobHeader';
 import JobStatusNotice from './components/JobStatusNotice';
-import SiteCard from './components/SiteCard';
 import UnsentNotice from './components/UnsentNotice';
 
 const TRAVEL_STATES = ['accepted', 'en_route'];

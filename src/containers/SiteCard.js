@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Divider from '../../../components/Divider';
-import Icon from '../../../components/Icon';
-import IconLabel from '../../../components/IconLabel';
-import SiteMapView from '../../../components/SiteMapView';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import { useDistance } from '../../../hooks/useDistance';
-import { usePlatform } from '../../../hooks/usePlatform';
-import { sizes, spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/formatText';
-import { showErrorToast } from '../../../utils/toasts';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import Divider from '../components/Divider';
+import Icon from '../components/Icon';
+import IconLabel from '../components/IconLabel';
+import SiteMapView from '../components/SiteMapView';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { useDistance } from '../hooks/useDistance';
+import { usePlatform } from '../hooks/usePlatform';
+import { sizes, spacing } from '../theme';
+import { joinDetails } from '../utils/formatText';
+import { showErrorToast } from '../utils/toasts';
 
 const AccessNotes = ({ site: { accessNotes, customerFirstName } }) => {
   if (!accessNotes) {
