@@ -9,7 +9,7 @@ import {
   waitForServerSite,
   waitUntilSynced,
 } from '../support/installPhone';
-import { pressControl } from '../support/nativePhone';
+import { fillField, pressControl } from '../support/nativePhone';
 import {
   buildCompleteSlots,
   getLatestSite,
@@ -53,6 +53,19 @@ test('"Keep mine" also sends the handoff that the conflict dropped', async () =>
     accessNotes: 'Mine',
     state: 'handed_off',
   });
+});
+
+test('"Keep mine" holds while step 1 is half-typed', async () => {
+  const { electrician, phone } = await launchWithConflict();
+  await openStep('Site');
+  await fillField('Town', '');
+  phone.setConnected(true);
+
+  await pressControl('Keep mine');
+  await fillField('Town', 'East Fork');
+  await openStep('Panel');
+
+  await waitForServerSite(electrician, { locality: 'East Fork' });
 });
 
 test('"Use theirs" loads the colleague\'s version', async () => {

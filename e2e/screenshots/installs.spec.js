@@ -195,12 +195,15 @@ test('installs: site detail', async ({ page }) => {
   await captureScreen(page, 'site-revisions');
   await pressControl(page, 'Back');
   await pressControl(page, 'Edit');
+  await openStep(page, 'Site');
   await findField(page, 'Access notes').fill('Side gate');
   await openStep(page, 'Review');
   await captureScreen(page, 'site-editing');
-  await pressControl(page, 'Close');
   await cutNetwork(page);
-  await captureScreen(page, 'site-offline');
+  await pressControl(page, 'Close');
+  await expect(findText(page, 'You have unfinished edits')).toBeVisible();
+  await expect(findText(page, "You're offline")).toBeVisible();
+  await captureScreen(page, 'site-offline', { height: 1500 });
 });
 
 test('installs: site not cached', async ({ page }) => {

@@ -40,7 +40,6 @@ export function createEmptyDraft(siteId, panelId) {
 }
 
 function createDraftFromSite(site) {
-  const isHandedOff = site.state === 'handed_off';
   return {
     ...DRAFT_DEFAULTS,
     id: site.id,
@@ -48,10 +47,8 @@ function createDraftFromSite(site) {
     panels: site.panels,
     sourceVersion: site.version,
     baseVersion: site.version,
-    stepIndex: isHandedOff
-      ? STEP_INDEXES.site
-      : getFirstIncompleteStepIndex(countCircuits(site.panels)),
-    isHandedOff,
+    stepIndex: getFirstIncompleteStepIndex(countCircuits(site.panels)),
+    isHandedOff: site.state === 'handed_off',
   };
 }
 

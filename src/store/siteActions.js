@@ -95,12 +95,15 @@ export const keepLocalVersion = siteId => async dispatch => {
       if (!hasConflict(records)) {
         return {};
       }
-      const { site, draft } = records;
-      return getSaveChanges(
-        state,
-        { ...draft, baseVersion: site.version },
-        { withHandoff: draft.isHandoffRequested },
-      );
+      const draft = { ...records.draft, baseVersion: records.site.version };
+      return {
+        // The choice also holds when step 1 is invalid and nothing can be queued yet.
+        siteDrafts: { [siteId]: draft },
+        rejections: toDeletions([records.rejection]),
+        ...getSaveChanges(state, draft, {
+          withHandoff: draft.isHandoffRequested,
+        }),
+      };
     }),
   );
 };

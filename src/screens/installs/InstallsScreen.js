@@ -64,12 +64,14 @@ const InstallsScreen = ({ navigation }) => {
         }
         emptyState={<EmptyInstalls isSearching={search !== ''} />}
       />
-      <Button
-        icon="plus"
-        label="New install"
-        onPress={startInstall}
-        style={hasRows ? styles.floatingButton : styles.dockedButton}
-      />
+      {(hasRows || search === '') && (
+        <Button
+          icon="plus"
+          label="New install"
+          onPress={startInstall}
+          style={hasRows ? styles.floatingButton : styles.dockedButton}
+        />
+      )}
       {siteToDelete && (
         <DeleteDraftSheet
           site={siteToDelete}

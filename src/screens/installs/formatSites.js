@@ -23,12 +23,12 @@ export function describePanel({ mainAmps, slots }) {
   );
 }
 
-/** Omits a type that would only repeat the slot's label before a make and model. */
+/** Omits a type that would only repeat the slot's label. */
 export function describeEquipment({ label, equipment: { type, make, model } }) {
   const typeLabel = EQUIPMENT_TYPE_LABELS[type];
   return (
     joinDetails(typeLabel !== label && typeLabel, `${make} ${model}`.trim()) ||
-    typeLabel
+    'No make or model'
   );
 }
 

@@ -22,6 +22,7 @@ const WaitingNotice = ({ isHandoff }) => {
 const SiteStatusNotice = ({ records, request }) => {
   const { site, entries } = records;
   const isWaiting = entries.length > 0;
+  const isEditing = getSyncState(records) === 'unqueued';
 
   return (
     <>
@@ -30,14 +31,14 @@ const SiteStatusNotice = ({ records, request }) => {
       ) : (
         <ConnectionBanner request={request} fetchedAt={site.fetchedAt} />
       )}
-      {getSyncState(records) === 'unqueued' && (
+      {isEditing && (
         <Notice
           icon="pencil-outline"
           title="You have unfinished edits"
           detail="They stay on this phone until you save the revision."
         />
       )}
-      {!isWaiting && site.handedOffAt && (
+      {!isWaiting && !isEditing && site.handedOffAt && (
         <Notice
           tone="success"
           icon="check-circle"

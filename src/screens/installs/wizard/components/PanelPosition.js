@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: spacing.sm,
   },
   free: { justifyContent: 'center', borderWidth: 1, borderStyle: 'dashed' },
-  label: { flex: 1, marginLeft: '5%' },
+  label: { flex: 1, marginLeft: '4%', marginRight: 1 },
   handle: {
     minWidth: '22%',
     alignSelf: 'stretch',

@@ -18,7 +18,7 @@ const TITLES = [
   'Review and handoff',
 ];
 const LABELS = ['Site', 'Panel', 'Sensors', 'Equipment', 'Handoff'];
-const REVISION_TITLES = [...TITLES.slice(0, -1), 'Review revision'];
+const REVISION_TITLES = [...TITLES.slice(0, -1), 'Edit site'];
 const REVISION_LABELS = [...LABELS.slice(0, -1), 'Review'];
 
 /** A step's header and footer. `onStepSelect` replaces `goToStep`, and `primaryButton` replaces Next. */

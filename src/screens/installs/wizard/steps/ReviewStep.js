@@ -71,7 +71,7 @@ const ReviewStep = () => {
           <Text color="textMuted">
             {hasUnqueuedEdits(records)
               ? 'Saving sends all your edits as one revision. Earlier jobs keep each circuit as it was.'
-              : "You haven't changed anything yet."}
+              : 'Nothing is changed yet. Tap the part you want to edit.'}
           </Text>
         ) : (
           <AcknowledgementField customerFirstName={details.customerFirstName} />
