@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import fc from 'fast-check';
 import { installDeviceClock, runWithDeviceClock } from './deviceClock';
 import { isExpectedError } from './phone';
@@ -61,6 +62,8 @@ async function checkSchedules(runnerIndex) {
 let restoreClock;
 
 beforeAll(() => {
+  // A session's requests share one AbortSignal, and Node warns at more than 10 listeners.
+  setMaxListeners(50);
   restoreClock = installDeviceClock();
 });
 
