@@ -54,6 +54,25 @@ test.each([
   await waitForServerSite(electrician, { accessNotes: 'Second' });
 });
 
+test('a timed-out save that arrives after its replacement changes nothing', async () => {
+  const { electrician, phone } = await launchOnSite();
+  const droppedSave = new Promise(resolve =>
+    interceptNextSave(phone, forward => {
+      phone.setConnected(false);
+      resolve({ forward });
+    }),
+  );
+  await submitAccessNotes('First');
+  const { forward } = await droppedSave;
+  await submitAccessNotes('Second');
+  phone.setConnected(true);
+  await waitForServerSite(electrician, { accessNotes: 'Second' });
+
+  await forward();
+
+  await waitForServerSite(electrician, { accessNotes: 'Second' });
+});
+
 test('a late confirmation keeps newer edits and advances their version', async () => {
   const { electrician, phone } = await launchOnSite();
   const releaseSave = holdNextSave(phone);

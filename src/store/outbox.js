@@ -50,20 +50,14 @@ export function getEntryUploads({ photos, subjectId, subjectName }) {
  * Returns a new outbox entry. `subjectId` is its dispatch or site, `body` its request, and
  * `photos` the `{ id, takenAt }` to upload after it. Its `id` is its Idempotency-Key.
  */
-export function createEntry(
-  state,
-  { type, subjectId, subjectName, body, photos = [] },
-) {
+export function createEntry(state, { photos = [], ...fields }) {
   const lastEntry = selectOutboxEntries(state).at(-1);
   return {
     id: uuid.v4(),
     // Order must survive a change of the device clock, so it does not come from createdAt.
     sequence: (lastEntry?.sequence ?? 0) + 1,
     createdAt: getServerTimestamp(state),
-    type,
-    subjectId,
-    subjectName,
-    body,
+    ...fields,
     photos,
   };
 }

@@ -10,6 +10,8 @@ import { getServerTimestamp } from './connection';
 import { createEntry, selectUploads } from './outbox';
 import { getSiteChanges, selectSiteRecords, toDeletions } from './sites';
 
+const MAX_REPLACED_KEY_COUNT = 100;
+
 /** Returns new outbox records, in the order of `requests`, for the site `{ id, address }`. */
 function createSiteEntries(state, { id, address }, requests) {
   return Object.fromEntries(
@@ -34,7 +36,17 @@ export function getSaveChanges(state, draft, { withHandoff = false } = {}) {
   if (!body) {
     return {};
   }
-  const requests = [{ type: 'site', body, photos: listPhotosToUpload(draft) }];
+  const { entries, rejection } = selectSiteRecords(state, draft.id);
+  const replacedEntries = entries
+    .slice(-1)
+    .filter(({ type }) => type === 'site');
+  // A request that timed out can still arrive. The server refuses these keys, newest first, from now on.
+  const replacedKeys = replacedEntries
+    .flatMap(entry => [entry.id, ...(entry.replacedKeys ?? [])])
+    .slice(0, MAX_REPLACED_KEY_COUNT);
+  const requests = [
+    { type: 'site', body, replacedKeys, photos: listPhotosToUpload(draft) },
+  ];
   if (withHandoff) {
     const occurredAt = getServerTimestamp(state);
     requests.push({
@@ -42,10 +54,10 @@ export function getSaveChanges(state, draft, { withHandoff = false } = {}) {
       body: { customerAcknowledged: true, occurredAt },
     });
   }
-  const { entries, rejection } = selectSiteRecords(state, draft.id);
+
   return {
     outbox: {
-      ...toDeletions(entries.slice(-1).filter(({ type }) => type === 'site')),
+      ...toDeletions(replacedEntries),
       ...createSiteEntries(state, { ...body, id: draft.id }, requests),
     },
     rejections: toDeletions([rejection]),

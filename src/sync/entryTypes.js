@@ -24,8 +24,8 @@ export const ENTRY_TYPES = {
     fetchSubject: fetchJob,
   },
   site: {
-    sendEntry: (client, { id, subjectId, body }) =>
-      putSite(client, subjectId, body, id),
+    sendEntry: (client, { id, subjectId, body, replacedKeys }) =>
+      putSite(client, subjectId, { ...body, replacedKeys }, id),
     getChanges: getSaveConfirmationChanges,
     fetchSubject: fetchSite,
   },

@@ -12,6 +12,14 @@ export async function insertIdempotencyKey(
   return rowCount === 1;
 }
 
+/** Stores the unused `keys` with a hash that matches no request, so that a late request is refused. */
+export async function revokeIdempotencyKeys(db, { userId, keys, now }) {
+  await db.query(sql`
+    INSERT INTO idempotency_keys (user_id, key, request_hash, created_at)
+    SELECT ${userId}, unnest(${keys}::uuid[]), '', ${now}
+    ON CONFLICT DO NOTHING`);
+}
+
 export function findIdempotencyKey(db, { userId, key }) {
   return queryRow(
     db,

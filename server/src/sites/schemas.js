@@ -13,6 +13,7 @@ import {
 
 export const MAX_PANEL_COUNT = 6;
 const MAX_SLOT_NUMBER = 84;
+const MAX_REPLACED_KEY_COUNT = 100;
 const MAX_VERSION = 2 ** 31 - 1;
 const EQUIPMENT_TYPES = [
   'hvac',
@@ -104,6 +105,9 @@ export const siteInputSchema = nameSchema(
   'SiteInput',
   v.object({
     baseVersion: createIntegerSchema(0, MAX_VERSION),
+    replacedKeys: v.optional(
+      createArraySchema(uuidSchema, MAX_REPLACED_KEY_COUNT),
+    ),
     ...siteContentSchema.entries,
   }),
 );

@@ -6,6 +6,7 @@ import {
   createInvalidRequestError,
   requireRecord,
 } from '../errors.js';
+import { revokeIdempotencyKeys } from '../idempotency/queries.js';
 import { reservePhotoIds } from '../photos/service.js';
 import { lockSphere } from '../spheres/queries.js';
 import * as queries from './queries.js';
@@ -89,8 +90,10 @@ export async function saveSite(
   { db, now },
   user,
   siteId,
-  { baseVersion, ...content },
+  { baseVersion, replacedKeys = [], ...content },
 ) {
+  // Precedes the site's lock, which a replaced request in progress takes while it holds its key.
+  await revokeIdempotencyKeys(db, { userId: user.id, keys: replacedKeys, now });
   await queries.lockSiteId(db, siteId);
   const previousSite = await findCompanySite(db, user, siteId);
   assertPanelsValid(content.panels);
