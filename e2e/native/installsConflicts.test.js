@@ -12,6 +12,7 @@ import {
 import { fillField, pressControl } from '../support/nativePhone';
 import {
   buildCompleteSlots,
+  buildSlot,
   getLatestSite,
   putSite,
   SITE_ADDRESS,
@@ -117,4 +118,26 @@ test('a conflict ends when the colleague deletes their version', async () => {
   await openStep('Sensors');
 
   await waitForServerSite(electrician, { accessNotes: 'Mine' });
+});
+
+test('after handoff, "Keep mine" also keeps a breaker that the colleague added', async () => {
+  const { electrician, phone, site } = await launchOnSite({
+    slots: buildCompleteSlots(),
+    isHandedOff: true,
+  });
+  await pressControl('Edit');
+  phone.setConnected(false);
+  await submitAccessNotes('Mine');
+  await openStep('Review');
+  await pressControl('Save revision');
+  site.panels[0].slots.push(buildSlot({ slotNumber: 40, label: '' }));
+  await saveAsColleague(electrician, { panels: site.panels });
+  phone.setConnected(true);
+
+  await pressControl('Keep mine');
+
+  await waitForServerSite(electrician, {
+    accessNotes: 'Mine',
+    panels: site.panels,
+  });
 });

@@ -1,5 +1,6 @@
 import { findSensorOwner, findSlot, findSlotPanel } from './circuits';
 import { editDraft } from './siteDrafts';
+import { findOccupyingSlot, getOccupiedSlotNumbers } from './slots';
 
 // Each function takes a draft and values parsed by a schema of panelForms.js, and returns the new draft.
 
@@ -7,7 +8,7 @@ import { editDraft } from './siteDrafts';
 function upsertItem(items, id, values, defaults) {
   return items.some(item => item.id === id)
     ? items.map(item => (item.id === id ? { ...item, ...values } : item))
-    : [...items, { id, ...values, ...defaults }];
+    : [...items, { id, ...defaults, ...values }];
 }
 
 export function savePanel(draft, panelId, values) {
@@ -57,6 +58,34 @@ export function swapSensors(draft, slotId, sensorId) {
     slotId,
     owner.sensorId,
   );
+}
+
+function canAddSlot({ panels }, panelId, slot) {
+  const { slots, mainAmps } = panels.find(({ id }) => id === panelId);
+  return (
+    !findSlot(panels, slot.id) &&
+    slot.breakerAmps <= mainAmps &&
+    !getOccupiedSlotNumbers(slot).some(slotNumber =>
+      findOccupyingSlot(slots, slotNumber),
+    ) &&
+    !(slot.sensorId && findSensorOwner(panels, slot.id, slot.sensorId))
+  );
+}
+
+/** Adds the panels and slots that only `site` has, except a slot that would break a panel rule. */
+export function addMissingSlots(draft, site) {
+  let mergedDraft = draft;
+  for (const { id: panelId, slots, ...panelValues } of site.panels) {
+    if (!draft.panels.some(({ id }) => id === panelId)) {
+      mergedDraft = savePanel(mergedDraft, panelId, panelValues);
+    }
+    for (const slot of slots) {
+      if (canAddSlot(mergedDraft, panelId, slot)) {
+        mergedDraft = saveSlot(mergedDraft, { panelId, slotId: slot.id }, slot);
+      }
+    }
+  }
+  return mergedDraft;
 }
 
 export function setEquipment(draft, slotId, { serial, photos, ...values }) {

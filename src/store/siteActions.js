@@ -1,3 +1,4 @@
+import { addMissingSlots } from '../domain/panelEdits';
 import { toSiteDetails } from '../domain/siteDetails';
 import {
   findLastEntry,
@@ -95,7 +96,13 @@ export const keepLocalVersion = siteId => async dispatch => {
       if (!hasConflict(records)) {
         return {};
       }
-      const draft = { ...records.draft, baseVersion: records.site.version };
+      const { site } = records;
+      // Nothing can be removed after handoff, so what the colleague added stays.
+      const localDraft =
+        site.state === 'handed_off'
+          ? addMissingSlots(records.draft, site)
+          : records.draft;
+      const draft = { ...localDraft, baseVersion: site.version };
       return {
         // The choice also holds when step 1 is invalid and nothing can be queued yet.
         siteDrafts: { [siteId]: draft },
