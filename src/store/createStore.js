@@ -42,7 +42,7 @@ export function createStore(platform, timingOverrides) {
     platform,
     timing,
     persistence: createPersistence(platform.storage),
-    // For each cached response's key, when the request that produced it started.
+    // For each cached response's key, the number of the request that produced it.
     responseOrder: new Map(),
   };
 

@@ -4,7 +4,7 @@ import { applyEntry, compareQueueOrder, isInQueue } from '../domain/dispatches';
 import { getServerTimestamp, selectClockOffsetMs } from './connection';
 import { selectOutboxEntries } from './outbox';
 import { commitRecords } from './records';
-import { selectResponse } from './responses';
+import { selectResponse, sendOrderedRequest } from './responses';
 import { selectIsTechnician, selectUser } from './session';
 
 // In the store and screens, a Dispatch record is a `job` wherever Redux's `dispatch` is in scope.
@@ -142,12 +142,13 @@ function getQueueChanges(state, summaries) {
 }
 
 /** Fetches the queue, then the final state of each job that has left it. */
-export const refreshQueue =
-  () =>
-  async (dispatch, getState, { client }) => {
-    const summaries = await listDispatches(client);
-    await dispatch(commitRecords(state => getQueueChanges(state, summaries)));
-    await Promise.all(
-      getUnlistedIds(getState(), summaries).map(id => dispatch(fetchJob(id))),
-    );
-  };
+export const refreshQueue = () => async (dispatch, getState) => {
+  const summaries = await dispatch(sendOrderedRequest('queue', listDispatches));
+  if (!summaries) {
+    return;
+  }
+  await dispatch(commitRecords(state => getQueueChanges(state, summaries)));
+  await Promise.all(
+    getUnlistedIds(getState(), summaries).map(id => dispatch(fetchJob(id))),
+  );
+};

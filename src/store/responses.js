@@ -4,6 +4,8 @@ import { commitRecords } from './records';
 // Bounds the requests of one refresh. Items past this are fetched again on scroll.
 const MAX_REFRESHED_ITEMS = 300;
 
+let requestCount = 0;
+
 function appendPage(list, page) {
   return { ...page, items: [...list.items, ...page.items] };
 }
@@ -11,22 +13,32 @@ function appendPage(list, page) {
 /** Returns the cached `{ data, fetchedAt }` for `key`, or undefined. */
 export const selectResponse = (state, key) => state.records.responses[key];
 
-/** Caches the result of `sendRequest(client)` under `key`, unless a later request's is cached by then. */
-export const fetchResponse =
+/** Resolves with the result of `sendRequest(client)`, or null when a later request for `key` finished first. */
+export const sendOrderedRequest =
   (key, sendRequest) =>
   async (dispatch, getState, { client, responseOrder }) => {
-    const startedAt = performance.now();
+    requestCount += 1;
+    const requestNumber = requestCount;
     const data = await sendRequest(client);
-    if (startedAt < responseOrder.get(key)) {
-      return;
+    if (requestNumber < responseOrder.get(key)) {
+      return null;
     }
-    responseOrder.set(key, startedAt);
-    await dispatch(
-      commitRecords(state => ({
-        responses: { [key]: { data, fetchedAt: getServerTimestamp(state) } },
-      })),
-    );
+    responseOrder.set(key, requestNumber);
+    return data;
   };
+
+/** Caches the result of `sendRequest(client)` under `key`. */
+export const fetchResponse = (key, sendRequest) => async dispatch => {
+  const data = await dispatch(sendOrderedRequest(key, sendRequest));
+  if (!data) {
+    return;
+  }
+  await dispatch(
+    commitRecords(state => ({
+      responses: { [key]: { data, fetchedAt: getServerTimestamp(state) } },
+    })),
+  );
+};
 
 /** Appends the result of `sendRequest(client, cursor)` to the paged list cached under `key`. */
 export const fetchNextPage =

@@ -1,3 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { listSlots } from '../domain/circuits';
+import { downloadPhoto, selectHasPhotoFile } from '../store/photos';
 import { isOlderSite } from '../domain/sites';
 import { selectPrefetchedSummaries } from '../store/siteLists';
 import {
@@ -6,6 +9,14 @@ import {
   selectRevisionsResponse,
 } from '../store/siteRevisions';
 import { fetchSite, selectCachedSite } from '../store/sites';
+
+const selectSitePhotoIds = createSelector(
+  [state => state.records.sites],
+  sites =>
+    Object.values(sites)
+      .flatMap(site => listSlots(site.panels))
+      .flatMap(slot => slot.equipment?.photoIds ?? []),
+);
 
 function isSiteCached(state, summary) {
   const site = selectCachedSite(state, summary.id);
@@ -17,7 +28,7 @@ function areRevisionsCached(state, { id, revisionCount }) {
   return revisionCount <= (latestRevision?.revisionNumber ?? 0);
 }
 
-/** Returns the prefetches of recent sites, and of the revisions of every cached site. */
+/** Returns the prefetches of recent sites, and of the revisions and thumbnails of every cached site. */
 export function getSitePrefetches(state) {
   const sites = selectPrefetchedSummaries(state)
     .filter(summary => !isSiteCached(state, summary))
@@ -28,5 +39,12 @@ export function getSitePrefetches(state) {
       id: getRevisionsKey(id),
       createThunk: () => fetchRevisions(id),
     }));
-  return [...sites, ...revisions];
+  const thumbnails = selectSitePhotoIds(state)
+    .filter(
+      id =>
+        !selectHasPhotoFile(state, id, 'thumbnail') &&
+        !selectHasPhotoFile(state, id, 'full'),
+    )
+    .map(id => ({ id, createThunk: () => downloadPhoto(id, 'thumbnail') }));
+  return [...sites, ...revisions, ...thumbnails];
 }
