@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
 import Text from './Text';
 
@@ -10,6 +12,18 @@ const OPEN_SPRING = {
   damping: 55,
   stiffness: 900,
   overshootClamping: true,
+};
+
+/** Replaces ActionSheet's own handling, whose Keyboard events come from Android's activity, not the modal. */
+const KeyboardSpacer = () => {
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) }} />
+  );
 };
 
 /**
@@ -42,6 +56,7 @@ const Sheet = ({
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      keyboardHandlerEnabled={false}
       openAnimationConfig={OPEN_SPRING}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.55}
@@ -65,6 +80,7 @@ const Sheet = ({
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
+      <KeyboardSpacer />
     </ActionSheet>
   );
 };

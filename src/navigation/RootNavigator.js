@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Easing, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { usePlatform } from '../hooks/usePlatform';
@@ -29,6 +29,11 @@ import TabNavigator from './TabNavigator';
 import { useNotificationRouting } from './useNotificationRouting';
 
 const Stack = createStackNavigator();
+
+const TRANSITION = {
+  animation: 'timing',
+  config: { duration: 250, easing: Easing.out(Easing.cubic) },
+};
 
 const getDispatchId = ({ params }) => params.dispatchId;
 const getSiteId = ({ params }) => params.siteId;
@@ -98,6 +103,7 @@ const RootNavigator = () => {
   const screenOptions = {
     headerShown: false,
     cardStyle: styles.card,
+    transitionSpec: { open: TRANSITION, close: TRANSITION },
     ...(isMotionReduced && { animation: 'none' }),
   };
 
