@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { NEXT_ACTIONS_BY_STATE } from '../../src/domain/dispatches';
 import {
   EMPTY_OUTCOME_VALUES,
   MAX_PHOTO_COUNT,
@@ -14,12 +15,6 @@ import { importPhoto } from '../../src/store/photos';
 
 // Each step does what the screens offer in the job's current state. `run.jobs` records only what
 // the app confirmed to the user; a change that a restart interrupts may or may not take effect.
-
-const NEXT_ACTIONS = {
-  offered: 'accept',
-  accepted: 'en_route',
-  en_route: 'arrived',
-};
 
 function getQueueState({ phone }, job) {
   return selectQueue(phone.getState()).find(({ id }) => id === job.id)?.state;
@@ -81,8 +76,8 @@ export async function advanceJob(run, { jobIndex, actionCount, photoCount }) {
   for (let index = 0; index < actionCount && phone.isUsable(); index += 1) {
     const state = getQueueState(run, job);
     const draft = selectOutcomeDraft(phone.getState(), job.id);
-    if (NEXT_ACTIONS[state]) {
-      await applyTransition(run, job, { action: NEXT_ACTIONS[state] });
+    if (NEXT_ACTIONS_BY_STATE[state]) {
+      await applyTransition(run, job, { action: NEXT_ACTIONS_BY_STATE[state] });
     } else if (!draft) {
       await editDraft(run, { jobIndex, photoCount });
     } else if (await phone.runThunk(queueOutcome(draft))) {

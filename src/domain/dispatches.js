@@ -11,7 +11,14 @@ const TRANSITIONS = {
   complete: { from: 'on_site', to: 'completed', timestampKey: 'completedAt' },
 };
 
-export function isOpen(dispatch) {
+/** The transition that advances a dispatch. From 'on_site', only an outcome does. */
+export const NEXT_ACTIONS_BY_STATE = {
+  offered: 'accept',
+  accepted: 'en_route',
+  en_route: 'arrived',
+};
+
+function isOpen(dispatch) {
   return dispatch.state === 'offered' || ACTIVE_STATES.includes(dispatch.state);
 }
 

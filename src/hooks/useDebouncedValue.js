@@ -1,15 +1,18 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MS = 300;
+const DEFAULT_DELAY_MS = 300;
 
-/** Returns `value` once it has stopped changing, and `initialValue` before that. */
-export function useDebouncedValue(value, initialValue = value) {
+/** Returns `value` once it has not changed for `delayMs`, and `initialValue` before that. */
+export function useDebouncedValue(
+  value,
+  { delayMs = DEFAULT_DELAY_MS, initialValue = value } = {},
+) {
   const [debouncedValue, setDebouncedValue] = useState(initialValue);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
 
   return debouncedValue;
 }

@@ -1,6 +1,16 @@
 import { useDebouncedValue } from './useDebouncedValue';
 
-/** Returns true just after mount or a change of `value`, while a tap can be a double tap's second. */
-export function useIsDoubleTapWindow(value) {
-  return useDebouncedValue(value, null) !== value;
+/**
+ * Returns true for `durationMs` after `value` changes, while a tap can be a double tap's second.
+ * With `startsOnMount`, mounting counts as a change.
+ */
+export function useIsDoubleTapWindow(
+  value,
+  { durationMs, startsOnMount = false } = {},
+) {
+  const debouncedValue = useDebouncedValue(value, {
+    delayMs: durationMs,
+    initialValue: startsOnMount ? null : value,
+  });
+  return debouncedValue !== value;
 }

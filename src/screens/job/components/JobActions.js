@@ -1,42 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import { NEXT_ACTIONS_BY_STATE } from '../../../domain/dispatches';
 import { TRANSITION_LABELS } from '../../../domain/labels';
+import { useIsDoubleTapWindow } from '../../../hooks/useIsDoubleTapWindow';
 import { queueTransition } from '../../../store/jobActions';
 import { TRANSITION_ICONS } from '../../../theme';
 import { showToast } from '../../../utils/toasts';
 import DeclineSheet from './DeclineSheet';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
-const NEXT_ACTIONS = {
-  offered: 'accept',
-  accepted: 'en_route',
-  en_route: 'arrived',
-};
-
-/** Each state's button appears where the previous one was, so a double tap's second tap must miss it. */
-function useIsStateNew(state) {
-  const [settledState, setSettledState] = useState(state);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setSettledState(state),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [state]);
-
-  return state !== settledState;
-}
 
 const JobActions = ({ job }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isStateNew = useIsStateNew(job.state);
+  // Each state's button appears at the position of the previous one.
+  const isStateNew = useIsDoubleTapWindow(job.state, {
+    durationMs: DOUBLE_TAP_INTERVAL_MS,
+  });
   const [isDeclining, setIsDeclining] = useState(false);
-  const action = NEXT_ACTIONS[job.state];
+  const action = NEXT_ACTIONS_BY_STATE[job.state];
   const isOffer = job.state === 'offered';
 
   const handleDecline = async reason => {

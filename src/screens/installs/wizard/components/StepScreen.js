@@ -26,7 +26,7 @@ const StepScreen = ({ primaryButton, onStepSelect, children }) => {
   const navigation = useNavigation();
   const { draft, isRevision, stepIndex, saveError, goToStep } = useWizard();
   // The previous step's buttons were at the same position.
-  const disabled = useIsDoubleTapWindow(stepIndex);
+  const disabled = useIsDoubleTapWindow(stepIndex, { startsOnMount: true });
   const selectStep = index =>
     (onStepSelect ?? goToStep)(index).catch(showErrorToast);
 

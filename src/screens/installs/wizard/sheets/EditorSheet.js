@@ -5,7 +5,7 @@ import DiscardSheet from '../../../../components/DiscardSheet';
 import ErrorNotice from '../../../../components/ErrorNotice';
 import Sheet from '../../../../components/Sheet';
 import { useChangeEffect } from '../../../../hooks/useChangeEffect';
-import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
+import { useIsDoubleTapWindow } from '../../../../hooks/useIsDoubleTapWindow';
 import { useWizard } from '../WizardContext';
 
 /**
@@ -24,7 +24,7 @@ const EditorSheet = ({
   const scrollViewRef = useRef(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   // Otherwise the second tap of a double tap would also save the next circuit.
-  const hasJustContinued = useDebouncedValue(editor) !== editor;
+  const hasJustContinued = useIsDoubleTapWindow(editor);
   const disabled = isBusy || (hasJustContinued && !form.dirty);
 
   // Each sheet starts with its required fields, so the top has a submit's error or the next circuit.
