@@ -54,14 +54,14 @@ export function createApiClient({
     },
   );
 
-  async function sendInSession(session, config) {
+  async function sendInSession(session, { idempotencyKey, ...config }) {
     try {
       const body = await http.request({
         ...config,
         signal: session.abortController.signal,
         headers: {
-          ...config.headers,
           Authorization: `Bearer ${session.tokens.accessToken}`,
+          'Idempotency-Key': idempotencyKey,
         },
       });
       onSphereStatus('active');
@@ -116,7 +116,10 @@ export function createApiClient({
   }
 
   return {
-    /** Sends an authenticated request. A 401 causes one refresh, shared by concurrent requests. */
+    /**
+     * Sends an authenticated request. `config` is axios's, plus an optional `idempotencyKey`.
+     * A 401 causes one refresh, shared by concurrent requests.
+     */
     async sendRequest(config) {
       if (!currentSession) {
         throw new ApiError('aborted', 'No user is signed in');

@@ -64,6 +64,19 @@ test('resolves with the response body', async () => {
   await expect(sendGet()).resolves.toEqual({ url: '/me' });
 });
 
+test.each(['key-1', undefined])(
+  'sends idempotencyKey %s as the Idempotency-Key header',
+  async idempotencyKey => {
+    const getReply = jest.fn(answerAsApi);
+    overrideReply('/me', getReply);
+
+    await client.sendRequest({ url: '/me', idempotencyKey });
+
+    const [{ headers }] = getReply.mock.lastCall;
+    expect(headers['idempotency-key']).toBe(idempotencyKey);
+  },
+);
+
 test('accepts a 204 with no body', async () => {
   overrideReply('/me', () => createApiReply(204));
 

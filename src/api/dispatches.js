@@ -20,7 +20,7 @@ export function postTransition(client, dispatchId, transition, idempotencyKey) {
     method: 'POST',
     url: `/dispatches/${dispatchId}/transition`,
     data: transition,
-    headers: { 'Idempotency-Key': idempotencyKey },
+    idempotencyKey,
   });
 }
 
@@ -33,6 +33,6 @@ export function postOutcome(client, outcome, idempotencyKey) {
     method: 'POST',
     url: '/outcomes',
     data: outcome,
-    headers: { 'Idempotency-Key': idempotencyKey },
+    idempotencyKey,
   });
 }

@@ -22,20 +22,17 @@ export function listRevisions(client, siteId, cursor) {
   });
 }
 
-function sendWrite(client, idempotencyKey, config) {
-  return client.sendRequest({
-    ...config,
-    headers: { 'Idempotency-Key': idempotencyKey },
-  });
-}
-
 /**
  * @param {Schemas['SiteInput']} data
  * @returns {Promise<Schemas['Site']>}
  */
 export function putSite(client, siteId, data, idempotencyKey) {
-  const url = `/sites/${siteId}`;
-  return sendWrite(client, idempotencyKey, { method: 'PUT', url, data });
+  return client.sendRequest({
+    method: 'PUT',
+    url: `/sites/${siteId}`,
+    data,
+    idempotencyKey,
+  });
 }
 
 /**
@@ -43,15 +40,22 @@ export function putSite(client, siteId, data, idempotencyKey) {
  * @returns {Promise<Schemas['Site']>}
  */
 export function postHandoff(client, siteId, data, idempotencyKey) {
-  const url = `/sites/${siteId}/handoff`;
-  return sendWrite(client, idempotencyKey, { method: 'POST', url, data });
+  return client.sendRequest({
+    method: 'POST',
+    url: `/sites/${siteId}/handoff`,
+    data,
+    idempotencyKey,
+  });
 }
 
 /** Also resolves when the server does not have the site, which is the intended result. */
 export async function deleteSite(client, siteId, idempotencyKey) {
-  const url = `/sites/${siteId}`;
   try {
-    await sendWrite(client, idempotencyKey, { method: 'DELETE', url });
+    await client.sendRequest({
+      method: 'DELETE',
+      url: `/sites/${siteId}`,
+      idempotencyKey,
+    });
   } catch (error) {
     if (error.code !== 'not_found') {
       throw error;
