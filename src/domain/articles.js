@@ -1,3 +1,5 @@
+import { containsEveryWord } from './search';
+
 /** An article with no trades applies to every trade. A null `trade` matches every article. */
 export function appliesToTrade(article, trade) {
   return (
@@ -7,14 +9,11 @@ export function appliesToTrade(article, trade) {
   );
 }
 
-/** Returns whether each word of `searchText` occurs in the article's title, summary or topic. */
 export function matchesSearch(article, searchText) {
-  const articleText =
-    `${article.title} ${article.summary} ${article.topic}`.toLowerCase();
-  return searchText
-    .toLowerCase()
-    .split(/\s+/)
-    .every(word => articleText.includes(word));
+  return containsEveryWord(
+    [article.title, article.summary, article.topic],
+    searchText,
+  );
 }
 
 /** Returns the article for a dispatch's event kind, preferring one written for its trade. */

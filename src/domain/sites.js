@@ -1,5 +1,6 @@
 import { countCircuits, getMappingState } from './circuits';
 import { getFirstIncompleteStepIndex } from './installSteps';
+import { containsEveryWord } from './search';
 import { hasLocalInput, matchesSiteInput } from './siteDrafts';
 
 const SITE_ENTRY_TYPES = ['site', 'handoff', 'siteDeletion'];
@@ -10,7 +11,7 @@ export function isSiteWrite({ type }) {
 }
 
 export function findLastEntry(entries, type) {
-  return entries.filter(entry => entry.type === type).at(-1);
+  return entries.findLast(entry => entry.type === type);
 }
 
 /** A site that is deleted and saved again restarts at version 1, so `updatedAt` must agree. */
@@ -105,16 +106,10 @@ export function buildSiteRow(records) {
   };
 }
 
-function normalizeSearchText(text) {
-  return text.toLowerCase().replace(/’/g, "'");
-}
-
 /** As on the server, a site matches when it has every word of `search`. */
 export function matchesSearch(site, search) {
-  const text = normalizeSearchText(
-    `${site.address} ${site.locality} ${site.customerFirstName}`,
+  return containsEveryWord(
+    [site.address, site.locality, site.customerFirstName],
+    search,
   );
-  return normalizeSearchText(search)
-    .split(/[\s,]+/)
-    .every(word => text.includes(word));
 }
