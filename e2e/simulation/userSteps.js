@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { NEXT_ACTIONS_BY_STATE } from '../../src/domain/dispatches';
-import {
-  EMPTY_OUTCOME_VALUES,
-  MAX_PHOTO_COUNT,
-} from '../../src/domain/outcomes';
+import { EMPTY_OUTCOME_VALUES } from '../../src/domain/outcomes';
+import { MAX_PHOTO_COUNT } from '../../src/domain/photos';
 import { selectQueue } from '../../src/store/dispatches';
 import {
   queueOutcome,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { photoSchema } from './photos';
 import { createTextSchema } from './validation';
 
 const INVITATION_CODE_LENGTH = 12;
@@ -66,7 +67,5 @@ export const profileFormSchema = v.object({
     v.maxLength(40, PHONE_MESSAGE),
     v.check(phone => phone === '' || PHONE_PATTERN.test(phone), PHONE_MESSAGE),
   ),
-  photo: v.nullable(
-    v.object({ id: v.string(), takenAt: v.optional(v.string()) }),
-  ),
+  photo: v.nullable(photoSchema),
 });

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { OUTCOME_CATEGORY_LABELS } from './labels';
+import { photoListSchema } from './photos';
 import { createTextSchema } from './validation';
 
 export const MAX_OUTCOME_TEXT_LENGTH = 2000;
 export const MAX_PART_COUNT = 50;
 export const MAX_PART_QUANTITY = 99;
-export const MAX_PHOTO_COUNT = 10;
 
 export const EMPTY_OUTCOME_VALUES = {
   category: null,
@@ -43,10 +43,7 @@ export const outcomeFormSchema = v.object({
   }),
   workDone: createTextSchema({ maxLength: MAX_OUTCOME_TEXT_LENGTH }),
   parts: v.pipe(v.array(partSchema), v.maxLength(MAX_PART_COUNT)),
-  photos: v.pipe(
-    v.array(v.object({ id: v.string(), takenAt: v.string() })),
-    v.maxLength(MAX_PHOTO_COUNT, `Keep ${MAX_PHOTO_COUNT} photos or fewer`),
-  ),
+  photos: photoListSchema,
   fixed: v.boolean('Choose Yes or No'),
   followUp: v.boolean(),
 });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { normalizeBarcode } from './barcodes';
 import { findSensorOwner, findSlotPanel } from './circuits';
 import { EQUIPMENT_TYPE_LABELS } from './labels';
-import { MAX_PHOTO_COUNT } from './outcomes';
+import { photoListSchema } from './photos';
 import {
   findOccupyingSlot,
   getOccupiedSlotNumbers,
@@ -137,9 +137,5 @@ export const equipmentFormSchema = v.object({
   make: createTextSchema({ maxLength: 60 }),
   model: createTextSchema({ maxLength: 60 }),
   serial: createTextSchema({ maxLength: 120 }),
-  // Only a photo that this form added has `takenAt`.
-  photos: v.pipe(
-    v.array(v.object({ id: v.string(), takenAt: v.optional(v.string()) })),
-    v.maxLength(MAX_PHOTO_COUNT, `Keep ${MAX_PHOTO_COUNT} photos or fewer`),
-  ),
+  photos: photoListSchema,
 });

@@ -1,4 +1,4 @@
-import { getIn, useFormik, useFormikContext } from 'formik';
+import { getIn, setIn, useFormik, useFormikContext } from 'formik';
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import * as v from 'valibot';
@@ -41,7 +41,13 @@ export function useForm({ schema, initialValues, onSubmit }) {
     }
   };
 
-  return { ...form, submitForm, submitError: form.status };
+  // setValues reads the last rendered values, so it would lose one of two updates between renders.
+  const updateFieldValue = (name, getNewValue) =>
+    form.setFormikState(state =>
+      setIn(state, `values.${name}`, getNewValue(getIn(state.values, name))),
+    );
+
+  return { ...form, submitForm, updateFieldValue, submitError: form.status };
 }
 
 /** Returns the value of the field at the dot path `name`, and its error once a submit was attempted. */

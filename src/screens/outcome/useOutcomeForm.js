@@ -1,4 +1,3 @@
-import { setIn } from 'formik';
 import { useCallback, useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useDispatch, useStore } from 'react-redux';
@@ -51,11 +50,8 @@ export function useOutcomeForm(job, onQueued) {
     }
   }, [form.dirty, job.id, saveDraft, store]);
 
-  // setValues reads the last rendered values, so it would lose one of two photos added between renders.
   const addPhoto = photo =>
-    form.setFormikState(state =>
-      setIn(state, 'values.photos', [...state.values.photos, photo]),
-    );
+    form.updateFieldValue('photos', photos => [...photos, photo]);
 
   // A photo on the screen must survive a kill, unless the form says that saving failed.
   const visiblePhotos = form.values.photos.filter(

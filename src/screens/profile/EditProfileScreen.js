@@ -61,9 +61,7 @@ const EditProfileScreen = ({ navigation }) => {
           label="Name"
           autoCapitalize="words"
           autoComplete="name"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => phoneFieldRef.current.focus()}
+          nextFieldRef={phoneFieldRef}
         />
         <FormTextField
           ref={phoneFieldRef}

@@ -8,9 +8,7 @@ const EmailField = ({ nextFieldRef }) => (
     autoCapitalize="none"
     autoCorrect={false}
     autoComplete="username"
-    enterKeyHint="next"
-    submitBehavior="submit"
-    onSubmitEditing={() => nextFieldRef.current.focus()}
+    nextFieldRef={nextFieldRef}
   />
 );
 

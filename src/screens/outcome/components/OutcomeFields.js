@@ -4,10 +4,8 @@ import FormTextField from '../../../components/form/FormTextField';
 import Section from '../../../components/Section';
 import PhotoPicker from '../../../containers/PhotoPicker';
 import { OUTCOME_CATEGORY_LABELS } from '../../../domain/labels';
-import {
-  MAX_OUTCOME_TEXT_LENGTH,
-  MAX_PHOTO_COUNT,
-} from '../../../domain/outcomes';
+import { MAX_OUTCOME_TEXT_LENGTH } from '../../../domain/outcomes';
+import { MAX_PHOTO_COUNT } from '../../../domain/photos';
 import { cleanText } from '../../../domain/validation';
 import { formatInteger } from '../../../utils/formatNumbers';
 import PartsField from './PartsField';
@@ -23,10 +21,9 @@ const OutcomeFields = ({ form, visiblePhotos, photoSources }) => {
     photoSources.pendingCount + photos.length - visiblePhotos.length;
 
   const removePhoto = photoId =>
-    form.setValues(values => ({
-      ...values,
-      photos: values.photos.filter(photo => photo.id !== photoId),
-    }));
+    form.updateFieldValue('photos', latestPhotos =>
+      latestPhotos.filter(photo => photo.id !== photoId),
+    );
 
   return (
     <>

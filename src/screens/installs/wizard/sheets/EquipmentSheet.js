@@ -1,4 +1,3 @@
-import { setIn } from 'formik';
 import { useRef } from 'react';
 import FormChips from '../../../../components/form/FormChips';
 import FormField from '../../../../components/form/FormField';
@@ -7,9 +6,9 @@ import PhotoPicker from '../../../../containers/PhotoPicker';
 import { isCircuit } from '../../../../domain/circuits';
 import { suggestEquipmentType } from '../../../../domain/circuitSuggestions';
 import { EQUIPMENT_TYPE_LABELS } from '../../../../domain/labels';
-import { MAX_PHOTO_COUNT } from '../../../../domain/outcomes';
 import { setEquipment } from '../../../../domain/panelEdits';
 import { equipmentFormSchema } from '../../../../domain/panelForms';
+import { MAX_PHOTO_COUNT } from '../../../../domain/photos';
 import { useCameraAccess } from '../../../../hooks/useCameraAccess';
 import { usePhotoSources } from '../../../../hooks/usePhotoSources';
 import FieldRow from '../components/FieldRow';
@@ -37,14 +36,14 @@ const EquipmentSheet = () => {
     type !== null &&
     type === suggestEquipmentType(slot.label);
 
-  // Unlike setValues, this reads the latest state, so photos added between renders all stay.
-  const updatePhotos = getPhotos =>
-    form.setFormikState(state =>
-      setIn(state, 'values.photos', getPhotos(state.values.photos)),
-    );
   const photoSources = usePhotoSources(photo =>
-    updatePhotos(current => [...current, photo]),
+    form.updateFieldValue('photos', latestPhotos => [...latestPhotos, photo]),
   );
+
+  const removePhoto = photoId =>
+    form.updateFieldValue('photos', latestPhotos =>
+      latestPhotos.filter(photo => photo.id !== photoId),
+    );
 
   return (
     <EditorSheet
@@ -64,9 +63,7 @@ const EquipmentSheet = () => {
           label="Make"
           autoCapitalize="words"
           autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => modelFieldRef.current.focus()}
+          nextFieldRef={modelFieldRef}
         />
         <FormTextField
           ref={modelFieldRef}
@@ -93,9 +90,7 @@ const EquipmentSheet = () => {
           photoIds={photos.map(photo => photo.id)}
           maxCount={MAX_PHOTO_COUNT}
           sources={photoSources}
-          onRemove={photoId =>
-            updatePhotos(current => current.filter(({ id }) => id !== photoId))
-          }
+          onRemove={removePhoto}
         />
       </FormField>
     </EditorSheet>

@@ -21,15 +21,6 @@ const NAME_INPUT_PROPS = {
   autoCorrect: false,
 };
 
-function getNextFieldProps(nextFieldRef) {
-  return {
-    ...NAME_INPUT_PROPS,
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => nextFieldRef.current.focus(),
-  };
-}
-
 const SiteStep = () => {
   const { draft, saveDraft, autosaveDraft, goToStep } = useWizard();
   const localityFieldRef = useRef(null);
@@ -63,14 +54,16 @@ const SiteStep = () => {
         <FormTextField
           name="address"
           label="Street address"
-          {...getNextFieldProps(localityFieldRef)}
+          nextFieldRef={localityFieldRef}
+          {...NAME_INPUT_PROPS}
         />
         <FieldRow>
           <FormTextField
             ref={localityFieldRef}
             name="locality"
             label="Town"
-            {...getNextFieldProps(customerFieldRef)}
+            nextFieldRef={customerFieldRef}
+            {...NAME_INPUT_PROPS}
           />
           <FormTextField
             ref={customerFieldRef}
