@@ -1,19 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Badge from '../components/Badge';
-import Text from '../components/Text';
+import LabelledText from '../components/LabelledText';
 import { OUTCOME_CATEGORY_LABELS } from '../domain/labels';
 import { spacing } from '../theme';
 import PhotoGrid from './PhotoGrid';
 
 const Paragraph = ({ label, text }) =>
-  text !== '' && (
-    <View>
-      <Text variant="captionStrong" color="textMuted">
-        {label}
-      </Text>
-      <Text selectable>{text}</Text>
-    </View>
-  );
+  text !== '' && <LabelledText label={label} text={text} />;
 
 /** A read-only outcome: submitted, earlier on the circuit, or an unfinished draft. */
 const OutcomeDetails = ({

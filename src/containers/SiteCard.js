@@ -4,6 +4,7 @@ import Card from '../components/Card';
 import Divider from '../components/Divider';
 import Icon from '../components/Icon';
 import IconLabel from '../components/IconLabel';
+import LabelledText from '../components/LabelledText';
 import SiteMapView from '../components/SiteMapView';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
@@ -25,12 +26,11 @@ const AccessNotes = ({ site: { accessNotes, customerFirstName } }) => {
   return (
     <View style={styles.notesRow}>
       <Icon name="key-variant" />
-      <View style={styles.notes}>
-        <Text variant="captionStrong" color="textMuted">
-          {`Access notes · ask for ${customerFirstName}`}
-        </Text>
-        <Text selectable>{accessNotes}</Text>
-      </View>
+      <LabelledText
+        label={`Access notes · ask for ${customerFirstName}`}
+        text={accessNotes}
+        style={styles.notes}
+      />
     </View>
   );
 };

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useDispatch, useSelector } from 'react-redux';
+import LoadingScreen from '../../components/LoadingScreen';
 import { createEmptyDraft } from '../../domain/siteDrafts';
 import { useRequest } from '../../hooks/useRequest';
 import { queueSiteSave } from '../../store/siteActions';
 import { refreshSite, selectSiteDraft } from '../../store/sites';
 import { showErrorToast } from '../../utils/toasts';
-import SiteLoadingScreen from './components/SiteLoadingScreen';
 import Wizard from './wizard/Wizard';
 
 /** The empty draft is stored by its first edit, so an untouched install leaves nothing behind. */
@@ -22,7 +22,7 @@ const ExistingInstall = ({ siteId, draft }) => {
   return draft ? (
     <Wizard draft={draft} />
   ) : (
-    <SiteLoadingScreen request={request} />
+    <LoadingScreen title="Site" request={request} />
   );
 };
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
+import LoadingScreen from '../../components/LoadingScreen';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import {
@@ -14,7 +15,6 @@ import { useRequest } from '../../hooks/useRequest';
 import { refreshSite, selectSiteRecords } from '../../store/sites';
 import { joinDetails } from '../../utils/formatText';
 import RejectionNotice from './components/RejectionNotice';
-import SiteLoadingScreen from './components/SiteLoadingScreen';
 import SiteOverview from './components/SiteOverview';
 import SiteStatusNotice from './components/SiteStatusNotice';
 
@@ -35,7 +35,7 @@ const SiteScreen = ({ navigation, route }) => {
   }, [isFocused, isHandoffRefused, navigation, siteId]);
 
   if (!site) {
-    return <SiteLoadingScreen request={request} />;
+    return <LoadingScreen title="Site" request={request} />;
   }
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import Card from '../../components/Card';
-import Header from '../../components/Header';
+import LoadingScreen from '../../components/LoadingScreen';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -66,16 +66,10 @@ const JobDetails = ({ job, isSiteFirst }) => (
 );
 
 /** A job that is not cached yet, or no longer is. Its own request finds out which. */
-const UncachedJob = ({ dispatchId, onBack }) => {
+const UncachedJob = ({ dispatchId }) => {
   const request = useRequest(fetchJob, dispatchId);
 
-  return (
-    <Screen header={<Header title="Job" onBack={onBack} />}>
-      <ScrollContent>
-        <LoadingState request={request} hasBody />
-      </ScrollContent>
-    </Screen>
-  );
+  return <LoadingScreen title="Job" request={request} />;
 };
 
 const CachedJob = ({ job }) => {
@@ -105,14 +99,14 @@ const CachedJob = ({ job }) => {
   );
 };
 
-const JobScreen = ({ navigation, route }) => {
+const JobScreen = ({ route }) => {
   const { dispatchId } = route.params;
   const job = useJob(dispatchId);
 
   return job ? (
     <CachedJob job={job} />
   ) : (
-    <UncachedJob dispatchId={dispatchId} onBack={navigation.goBack} />
+    <UncachedJob dispatchId={dispatchId} />
   );
 };
 

@@ -1,18 +1,12 @@
-import { View } from 'react-native';
 import Button from '../../../components/Button';
+import LabelledText from '../../../components/LabelledText';
 import Sheet from '../../../components/Sheet';
-import Text from '../../../components/Text';
 import PhotoGrid from '../../../containers/PhotoGrid';
 import { getSlotName } from '../../../domain/slots';
 import { describeEquipment, describeSlot } from '../formatSites';
 
 const Detail = ({ label, value }) => (
-  <View accessible>
-    <Text variant="captionStrong" color="textMuted">
-      {label}
-    </Text>
-    <Text selectable>{value ?? 'Not recorded'}</Text>
-  </View>
+  <LabelledText accessible label={label} text={value ?? 'Not recorded'} />
 );
 
 /** A circuit of a handed-off site, read-only. */

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import DispatchStateBadge from '../../../components/DispatchStateBadge';
 import Header from '../../../components/Header';
 import StepProgress from '../../../components/StepProgress';
-import Countdown from '../../../containers/Countdown';
+import JobBadge from '../../../containers/JobBadge';
 import { PROGRESS_STATES } from '../../../domain/dispatches';
 import { TRADE_LABELS } from '../../../domain/labels';
 import { useDistance } from '../../../hooks/useDistance';
@@ -16,19 +15,13 @@ const JobHeader = ({ job, isActionable }) => {
   const navigation = useNavigation();
   const distance = useDistance(job.site);
   const headerProps = { title: job.slot.label, onBack: navigation.goBack };
-  const badge =
-    job.state === 'offered' ? (
-      <Countdown job={job} />
-    ) : (
-      <DispatchStateBadge state={job.state} />
-    );
 
   if (!isActionable) {
     return (
       <Header
         {...headerProps}
         subtitle={joinDetails(TRADE_LABELS[job.trade], job.site.locality)}
-        trailing={badge}
+        trailing={<JobBadge job={job} />}
       />
     );
   }
@@ -39,7 +32,7 @@ const JobHeader = ({ job, isActionable }) => {
       <Header
         {...headerProps}
         subtitle={joinDetails(payout, distance && `${distance} away`)}
-        trailing={badge}
+        trailing={<JobBadge job={job} />}
       />
     );
   }

@@ -3,12 +3,11 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Card from '../../../components/Card';
-import DispatchStateBadge from '../../../components/DispatchStateBadge';
 import Divider from '../../../components/Divider';
 import IconLabel from '../../../components/IconLabel';
 import IconTile from '../../../components/IconTile';
 import Text from '../../../components/Text';
-import Countdown from '../../../containers/Countdown';
+import JobBadge from '../../../containers/JobBadge';
 import { EVENT_KIND_LABELS, TRADE_LABELS } from '../../../domain/labels';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useDistance } from '../../../hooks/useDistance';
@@ -89,11 +88,7 @@ const DispatchCard = ({ job }) => {
             <Text variant="title" style={styles.title}>
               {job.slot.label}
             </Text>
-            {job.state === 'offered' ? (
-              <Countdown job={job} />
-            ) : (
-              <DispatchStateBadge state={job.state} />
-            )}
+            <JobBadge job={job} />
           </View>
           <Text variant="caption" color="textMuted">
             {joinDetails(
