@@ -51,6 +51,13 @@ const recordsSlice = createSlice({
 export const { recordsCommitted } = recordsSlice.actions;
 export default recordsSlice.reducer;
 
+/** Returns the changes to one collection that delete `records`, skipping undefined ones. */
+export function toDeletions(records) {
+  return Object.fromEntries(
+    records.filter(Boolean).map(({ id }) => [id, null]),
+  );
+}
+
 /**
  * The only way to change a record. `getChanges(state)` returns `{ [collection]: { [id]: record } }`,
  * where null deletes. The changes reach storage, atomically, before they reach the store, so a

@@ -3,7 +3,7 @@ import { isAnsweredByOther, isInQueue } from '../domain/dispatches';
 import { toOutcome } from '../domain/outcomes';
 import { getServerTimestamp } from './connection';
 import { selectJobsById } from './dispatches';
-import { commitRecords } from './records';
+import { commitRecords, toDeletions } from './records';
 import { selectUser } from './session';
 
 const CODES_BY_STATE = {
@@ -96,8 +96,6 @@ export const removeRejection = ({ id, type, subjectId }) =>
     );
     return {
       outcomeDrafts: { [subjectId]: null },
-      rejections: Object.fromEntries(
-        coveredRejections.map(rejection => [rejection.id, null]),
-      ),
+      rejections: toDeletions(coveredRejections),
     };
   });

@@ -7,14 +7,9 @@ import {
   isSiteHandedOff,
 } from '../domain/sites';
 import { getServerTimestamp } from './connection';
-import { commitRecords } from './records';
+import { commitRecords, toDeletions } from './records';
 import { getDeletionChanges, getSaveChanges } from './siteOutbox';
-import {
-  fetchSite,
-  selectSiteDraft,
-  selectSiteRecords,
-  toDeletions,
-} from './sites';
+import { fetchSite, selectSiteDraft, selectSiteRecords } from './sites';
 
 /**
  * Returns the latest state of `visibleDraft`. If a colleague's version has replaced it since it

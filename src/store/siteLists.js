@@ -8,7 +8,7 @@ import {
   matchesSearch,
 } from '../domain/sites';
 import { selectOutboxEntries } from './outbox';
-import { commitRecords } from './records';
+import { commitRecords, toDeletions } from './records';
 import {
   fetchNextPage,
   fetchPages,
@@ -22,7 +22,6 @@ import {
   selectSiteRecords,
   selectSiteRejections,
   SITE_LIST_KEYS,
-  toDeletions,
 } from './sites';
 
 const PREFETCHED_HANDED_OFF_COUNT = 30;

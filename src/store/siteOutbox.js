@@ -8,7 +8,8 @@ import {
 import { findLastEntry } from '../domain/sites';
 import { getServerTimestamp } from './connection';
 import { createEntry, selectUploads } from './outbox';
-import { getSiteChanges, selectSiteRecords, toDeletions } from './sites';
+import { toDeletions } from './records';
+import { getSiteChanges, selectSiteRecords } from './sites';
 
 const MAX_REPLACED_KEY_COUNT = 100;
 

@@ -4,7 +4,7 @@ import { hasLocalInput, resolveDraft } from '../domain/siteDrafts';
 import { isOlderSite, isSiteWrite } from '../domain/sites';
 import { getServerTimestamp } from './connection';
 import { selectOutboxEntries } from './outbox';
-import { commitRecords } from './records';
+import { commitRecords, toDeletions } from './records';
 import { selectResponse } from './responses';
 
 /** The keys of the cached responses that list sites. */
@@ -52,13 +52,6 @@ export const selectSiteRecords = createSelector(
     ...findSiteWrites(siteId, entries, rejections),
   }),
 );
-
-/** Returns the changes to one collection that delete `records`, skipping undefined ones. */
-export function toDeletions(records) {
-  return Object.fromEntries(
-    records.filter(Boolean).map(({ id }) => [id, null]),
-  );
-}
 
 /** Returns the changes that cache `site`, or none when a newer version is cached. */
 export function getSiteChanges(state, site) {

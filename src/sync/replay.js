@@ -5,7 +5,7 @@ import {
   getEntryUploads,
   selectOutboxEntries,
 } from '../store/outbox';
-import { commitRecords } from '../store/records';
+import { commitRecords, toDeletions } from '../store/records';
 import { createRejection } from '../store/rejections';
 import { logBackgroundError } from '../utils/logError';
 import { ENTRY_TYPES } from './entryTypes';
@@ -50,7 +50,7 @@ function getRejectionChanges(state, entry, { code }) {
     photoIds: outcome?.photoIds,
   });
   return {
-    outbox: Object.fromEntries(droppedEntries.map(({ id }) => [id, null])),
+    outbox: toDeletions(droppedEntries),
     rejections: { [rejection.id]: rejection },
   };
 }
