@@ -9,7 +9,6 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
 const PLATFORMS = ['android', 'ios'];
 const MAX_BYTECODE_BYTES = { android: 5_500_000, ios: Infinity };
@@ -105,7 +104,7 @@ function checkBytecode(platform, bundlePath) {
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode`);
 }
 
-function checkReleaseBundle(platform, entryFile, outputDirectory) {
+function checkReleaseBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   runReactNative('bundle', {
@@ -113,7 +112,7 @@ function checkReleaseBundle(platform, entryFile, outputDirectory) {
     dev: false,
     // Gradle and Xcode also skip minification when Hermes compiles the bundle.
     minify: false,
-    'entry-file': entryFile,
+    'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
   });
@@ -121,16 +120,13 @@ function checkReleaseBundle(platform, entryFile, outputDirectory) {
   checkBytecode(platform, bundlePath);
 }
 
-const { values } = parseArgs({
-  options: { 'entry-file': { type: 'string', default: 'index.js' } },
-});
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'inrush-native-'));
 
 try {
   checkAutolinking();
   checkCodegen(temporaryDirectory);
   for (const platform of PLATFORMS) {
-    checkReleaseBundle(platform, values['entry-file'], temporaryDirectory);
+    checkReleaseBundle(platform, temporaryDirectory);
   }
 } finally {
   rmSync(temporaryDirectory, { recursive: true, force: true });

@@ -43,11 +43,7 @@ export function createStandInPlatform(device, apiUrl) {
     },
     HtmlView: device.HtmlView,
     SafeAreaProvider: FixedSafeAreaProvider,
-    splash: {
-      async hideSplash() {
-        device.isSplashVisible = false;
-      },
-    },
+    splash: { hideSplash: async () => {} },
     pushGateway: device.push.gateway,
   };
 }

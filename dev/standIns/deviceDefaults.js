@@ -11,7 +11,6 @@ export function getDeviceDefaults() {
     uses24HourClock: false,
     hasCamera: true,
     hasMapsKey: true,
-    isSplashVisible: true,
     // The scanner reads and removes the first of these, as if the camera were pointed at it.
     barcodes: [],
   };

@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { useColors } from '../theme';
 
 /** A decorative icon. The control or text beside it carries the meaning for screen readers. */
-const Icon = ({ name, size = 20, color = 'textMuted', style }) => {
+const Icon = ({ name, size = 20, color = 'textMuted' }) => {
   const colors = useColors();
 
   return (
@@ -11,7 +11,6 @@ const Icon = ({ name, size = 20, color = 'textMuted', style }) => {
       name={name}
       size={size}
       color={colors[color]}
-      style={style}
     />
   );
 };

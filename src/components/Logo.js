@@ -1,11 +1,11 @@
 import Svg, { G, Path } from 'react-native-svg';
 import { useColors } from '../theme';
 
-const Logo = ({ size = 64, color = 'primary' }) => {
+const Logo = ({ color = 'primary' }) => {
   const colors = useColors();
 
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
+    <Svg aria-hidden width={64} height={64} viewBox="0 0 64 64">
       <G
         fill="none"
         strokeWidth={5}

@@ -6,13 +6,8 @@ import { useColors } from '../theme';
 const MARGIN = 5;
 
 /** Returns functions from a point's `position` and `amps` to SVG coordinates. */
-export function createPlotScales({
-  points,
-  signatureEvent,
-  width,
-  height,
-  topMargin = MARGIN,
-}) {
+export function createPlotScales({ points, signatureEvent, width, height }) {
+  // The fallback of 1 avoids a division by zero when every value is 0 A.
   const maxAmps =
     Math.max(
       getPeakAmps(points),
@@ -21,8 +16,7 @@ export function createPlotScales({
     ) || 1;
   return {
     getX: position => 1 + position * (width - 1 - MARGIN),
-    getY: amps =>
-      height - MARGIN - (amps / maxAmps) * (height - MARGIN - topMargin),
+    getY: amps => height - MARGIN - (amps / maxAmps) * (height - 2 * MARGIN),
   };
 }
 

@@ -15,7 +15,6 @@ const TextField = ({
   hasError,
   leading,
   trailing,
-  onBlur,
   inputStyle,
   style,
   ...inputProps
@@ -23,11 +22,6 @@ const TextField = ({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-
-  const handleBlur = event => {
-    setIsFocused(false);
-    onBlur?.(event);
-  };
 
   return (
     <View
@@ -44,7 +38,7 @@ const TextField = ({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -9,7 +9,7 @@ export function isMissingSensor(slot) {
   return Boolean(slot.label) && !slot.sensorId;
 }
 
-export function isMissingEquipment(slot) {
+function isMissingEquipment(slot) {
   return Boolean(slot.sensorId) && !slot.equipment;
 }
 

@@ -48,7 +48,7 @@ const recordsSlice = createSlice({
   },
 });
 
-export const { recordsCommitted } = recordsSlice.actions;
+const { recordsCommitted } = recordsSlice.actions;
 export default recordsSlice.reducer;
 
 /** Returns the changes to one collection that delete `records`, skipping undefined ones. */

@@ -20,7 +20,6 @@ const sharedColors = {
   switchThumb: '#FFFFFF',
   pending: '#DDA114',
   media: '#000000',
-  mediaControl: '#2A3444',
   scrim: '#121A26B8',
   onMedia: '#FFFFFF',
   onBreaker: '#FFFFFF',
