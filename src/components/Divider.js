@@ -1,7 +1,11 @@
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 
-const Divider = () => <View style={useStyles().divider} />;
+const Divider = () => {
+  const styles = useStyles();
+
+  return <View style={styles.divider} />;
+};
 
 const useStyles = makeStyles(({ colors }) => ({
   divider: { height: 1, backgroundColor: colors.border },

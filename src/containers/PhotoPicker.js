@@ -9,19 +9,23 @@ import Touchable from '../components/Touchable';
 import { makeStyles, radii, spacing, useColors } from '../theme';
 import PhotoGrid from './PhotoGrid';
 
-const SourceTile = ({ icon, label, onPress }) => (
-  <Touchable onPress={onPress} style={useStyles().tile}>
-    <Icon name={icon} size={24} color="primary" />
-    <Text
-      variant="captionStrong"
-      color="primary"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
-      {label}
-    </Text>
-  </Touchable>
-);
+const SourceTile = ({ icon, label, onPress }) => {
+  const styles = useStyles();
+
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Icon name={icon} size={24} color="primary" />
+      <Text
+        variant="captionStrong"
+        color="primary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 /** Adds and removes up to `maxCount` photos. `sources` comes from `usePhotoSources`. */
 const PhotoPicker = ({ photoIds, maxCount, sources, onRemove }) => {

@@ -3,18 +3,22 @@ import Text from '../../../components/Text';
 import { getOccupiedSlotNumbers } from '../../../domain/slots';
 import { MAX_CHROME_FONT_SCALE, radii, useColors } from '../../../theme';
 
-const SlotTile = ({ slot, tone = 'primary' }) => (
-  <View style={[styles.tile, { backgroundColor: useColors()[`${tone}Tint`] }]}>
-    <Text
-      variant="section"
-      color={tone}
-      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      style={styles.text}
-    >
-      {getOccupiedSlotNumbers(slot).join('+')}
-    </Text>
-  </View>
-);
+const SlotTile = ({ slot, tone = 'primary' }) => {
+  const colors = useColors();
+
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Text
+        variant="section"
+        color={tone}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.text}
+      >
+        {getOccupiedSlotNumbers(slot).join('+')}
+      </Text>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: {

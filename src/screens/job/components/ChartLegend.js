@@ -7,16 +7,20 @@ import { formatWeekdayTime } from '../../../utils/formatTime';
 
 const SAMPLE_WIDTH = 17;
 
-export const LevelLine = ({ y, width, color }) => (
-  <Line
-    x2={width}
-    y1={y}
-    y2={y}
-    stroke={useColors()[color]}
-    strokeWidth={1.25}
-    strokeDasharray="3 4"
-  />
-);
+export const LevelLine = ({ y, width, color }) => {
+  const colors = useColors();
+
+  return (
+    <Line
+      x2={width}
+      y1={y}
+      y2={y}
+      stroke={colors[color]}
+      strokeWidth={1.25}
+      strokeDasharray="3 4"
+    />
+  );
+};
 
 const LegendItem = ({ label, color }) => (
   <View style={styles.item}>

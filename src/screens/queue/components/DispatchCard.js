@@ -22,12 +22,11 @@ import Sparkline from './Sparkline';
 
 const SPARKLINE_WIDTH_RATIO = 0.38;
 
-const Age = ({ time }) => (
-  <IconLabel
-    icon="clock-outline"
-    label={useClockValue(now => formatAge(time, now))}
-  />
-);
+const Age = ({ time }) => {
+  const age = useClockValue(now => formatAge(time, now));
+
+  return <IconLabel icon="clock-outline" label={age} />;
+};
 
 const Distance = ({ site }) => {
   const distance = useDistance(site);

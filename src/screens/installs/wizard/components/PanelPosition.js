@@ -39,13 +39,17 @@ const Breaker = ({ slot, style }) => {
   );
 };
 
-const FreePosition = () => (
-  <View
-    style={[styles.body, styles.free, { borderColor: useColors().inputBorder }]}
-  >
-    <Icon name="plus" />
-  </View>
-);
+const FreePosition = () => {
+  const colors = useColors();
+
+  return (
+    <View
+      style={[styles.body, styles.free, { borderColor: colors.inputBorder }]}
+    >
+      <Icon name="plus" />
+    </View>
+  );
+};
 
 /** A breaker, or a free position when `slot` is undefined. Its numbers are on the panel's outer edge. */
 const PanelPosition = ({ slotNumber, slot, rowHeight, onSelect }) => {
