@@ -3,7 +3,7 @@ import { spacing } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-/** Takes the place of a picture in a MediaModal. */
+/** Replaces the picture in a MediaModal. */
 const MediaMessage = ({ icon, title, detail }) => (
   <View style={styles.container}>
     <Icon name={icon} size={48} color="onHeaderMuted" />

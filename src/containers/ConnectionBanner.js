@@ -10,7 +10,7 @@ import { formatRecentTime } from '../utils/formatTime';
 // The store tracks these two conditions, and knows when they have ended.
 const CONNECTION_CODES = ['network_error', 'sphere_suspended'];
 
-/** Says why a screen shows cached data, and how old it is. Renders nothing while all is well. */
+/** Says why a screen shows cached data, and how old it is. Renders nothing while requests succeed. */
 const ConnectionBanner = ({ request, fetchedAt }) => {
   const navigation = useNavigation();
   const isOffline = useSelector(selectIsOffline);

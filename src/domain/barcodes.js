@@ -1,4 +1,4 @@
-import { cleanText } from './validation';
+import { sanitizeText } from './validation';
 
 const SYMBOLOGY_PREFIX = /^\][a-z]\d/i;
 // iOS reports a 12-digit UPC-A code as EAN-13, with a leading zero.
@@ -6,7 +6,7 @@ const UPC_PADDING = /^0(?=\d{12}$)/;
 
 /** Removes what a scanner adds to the printed code: an AIM prefix such as "]C1", and UPC-A padding. */
 export function normalizeBarcode(rawValue) {
-  return cleanText(rawValue)
+  return sanitizeText(rawValue)
     .replace(SYMBOLOGY_PREFIX, '')
     .trim()
     .replace(UPC_PADDING, '');

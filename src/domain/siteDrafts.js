@@ -57,7 +57,7 @@ export function hasLocalInput(draft) {
   return Boolean(draft?.hasEdits || draft?.editor);
 }
 
-/** Returns the draft to edit. A stored draft with no local input gives way to a newer `site`. */
+/** Returns the draft to edit. A newer `site` replaces a `storedDraft` with no local input. */
 export function resolveDraft(storedDraft, site) {
   if (!storedDraft) {
     return site && createDraftFromSite(site);

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 // The server refuses NUL and unpaired surrogates, which pasted text can contain invisibly.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
-export function cleanText(text) {
+export function sanitizeText(text) {
   return text.replace(UNSTORABLE_CHARACTERS, '').trim();
 }
 
@@ -15,7 +15,7 @@ export function createTextSchema({
 }) {
   return v.pipe(
     v.string(),
-    v.transform(cleanText),
+    v.transform(sanitizeText),
     v.minLength(minLength, minLengthMessage),
     v.maxLength(
       maxLength,

@@ -1,9 +1,9 @@
-import { cleanText } from './validation';
+import { sanitizeText } from './validation';
 
-test('cleanText removes the characters that the server cannot store', () => {
-  expect(cleanText('a\0b\ud83dc')).toBe('abc');
+test('sanitizeText removes the characters that the server cannot store', () => {
+  expect(sanitizeText('a\0b\ud83dc')).toBe('abc');
 });
 
-test('cleanText keeps emoji and line breaks', () => {
-  expect(cleanText('10 µF\n🔧')).toBe('10 µF\n🔧');
+test('sanitizeText keeps emoji and line breaks', () => {
+  expect(sanitizeText('10 µF\n🔧')).toBe('10 µF\n🔧');
 });

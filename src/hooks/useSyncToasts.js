@@ -43,7 +43,7 @@ const LISTENERS = [
   },
 ];
 
-/** Tells the user what background sync learns, whichever screen is open. */
+/** Shows the results of background sync, whichever screen is open. */
 export function useSyncToasts() {
   const dispatch = useDispatch();
 

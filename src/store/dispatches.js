@@ -81,7 +81,7 @@ export const fetchJob =
     }
   };
 
-/** Returns the IDs of the dispatches that the phone believes open but `summaries` does not list. */
+/** Returns the IDs of the dispatches that are cached as open but missing from `summaries`. */
 function getUnlistedIds(state, summaries) {
   const listedIds = new Set(summaries.map(summary => summary.id));
   const cachedJobs = selectCachedJobs(state);

@@ -9,7 +9,7 @@ import { refreshSite, selectSiteDraft } from '../../store/sites';
 import { showErrorToast } from '../../utils/toasts';
 import Wizard from './wizard/Wizard';
 
-/** The empty draft is stored by its first edit, so an untouched install leaves nothing behind. */
+/** The empty draft is stored by its first edit, so an untouched install creates no record. */
 const NewInstall = ({ siteId, draft }) => {
   const [emptyDraft] = useState(() => createEmptyDraft(siteId, uuid.v4()));
 

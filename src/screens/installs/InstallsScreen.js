@@ -6,7 +6,7 @@ import SearchField from '../../components/SearchField';
 import SectionedList from '../../components/SectionedList';
 import ConnectionBanner from '../../containers/ConnectionBanner';
 import TabScreen from '../../containers/TabScreen';
-import { cleanText } from '../../domain/validation';
+import { sanitizeText } from '../../domain/validation';
 import { selectUser } from '../../store/session';
 import { makeStyles, sizes, spacing } from '../../theme';
 import DeleteDraftSheet from './components/DeleteDraftSheet';
@@ -22,7 +22,7 @@ const InstallsScreen = ({ navigation }) => {
   const user = useSelector(selectUser);
   const [searchText, setSearchText] = useState('');
   const [siteToDelete, setSiteToDelete] = useState(null);
-  const search = cleanText(searchText.slice(0, MAX_SEARCH_LENGTH));
+  const search = sanitizeText(searchText.slice(0, MAX_SEARCH_LENGTH));
   const { sections, hasRows, request, paging, fetchedAt } = useSiteList(search);
 
   const renderSite = useCallback(

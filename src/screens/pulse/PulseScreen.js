@@ -32,7 +32,7 @@ const renderPastJob = job => <PastJobRow job={job} />;
 
 const PulseScreen = () => {
   const [windowDays, setWindowDays] = useState(PULSE_WINDOWS[0]);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [isFormulaSheetOpen, setIsFormulaSheetOpen] = useState(false);
   const response = useSelector(state => selectPulseResponse(state, windowDays));
   const pastJobs = useSelector(state => selectPastJobs(state, windowDays));
   const request = useRequest(fetchPulse);
@@ -63,7 +63,7 @@ const PulseScreen = () => {
             icon="information-outline"
             label="How Pulse works"
             color="onHeader"
-            onPress={() => setIsExplaining(true)}
+            onPress={() => setIsFormulaSheetOpen(true)}
           />
         </View>
         {hasJobs && <PulseFigures pulse={pulse} />}
@@ -92,7 +92,9 @@ const PulseScreen = () => {
           />
         }
       />
-      {isExplaining && <FormulaSheet onClose={() => setIsExplaining(false)} />}
+      {isFormulaSheetOpen && (
+        <FormulaSheet onClose={() => setIsFormulaSheetOpen(false)} />
+      )}
     </TabScreen>
   );
 };

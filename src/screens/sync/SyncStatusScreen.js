@@ -29,20 +29,20 @@ import UploadRow from './components/UploadRow';
 
 const TryNowButton = () => {
   const dispatch = useDispatch();
-  const [isTrying, setIsTrying] = useState(false);
+  const [isSyncing, setIsSyncing] = useState(false);
 
   // Background sync reports no result, so one awaited request tells the user whether the server answered.
   const handlePress = () => {
-    setIsTrying(true);
+    setIsSyncing(true);
     dispatch(syncRequested());
-    return dispatch(refreshQueue()).finally(() => setIsTrying(false));
+    return dispatch(refreshQueue()).finally(() => setIsSyncing(false));
   };
 
   return (
     <Button
       icon="sync"
       label="Try now"
-      isLoading={isTrying}
+      isLoading={isSyncing}
       onPress={handlePress}
     />
   );

@@ -6,11 +6,11 @@ import SlotTile from './SlotTile';
 
 const MIN_WIDTH_FOR_PHOTO = 350;
 
-/** With `hasPhoto`, the equipment's first photo precedes `trailing` where the text leaves room. */
+/** With `hasPhoto`, the equipment's first photo precedes `trailing` on a screen that is wide enough. */
 const CircuitRow = ({ slot, tone, hasPhoto, trailing, onSelect, ...props }) => {
   const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_PHOTO;
-  const photoId = hasPhoto && hasRoom && slot.equipment?.photoIds[0];
+  const isWideEnough = width / fontScale >= MIN_WIDTH_FOR_PHOTO;
+  const photoId = hasPhoto && isWideEnough && slot.equipment?.photoIds[0];
 
   return (
     <ListRow

@@ -6,13 +6,13 @@ import PhotoPicker from '../../../containers/PhotoPicker';
 import { OUTCOME_CATEGORY_LABELS } from '../../../domain/labels';
 import { MAX_OUTCOME_TEXT_LENGTH } from '../../../domain/outcomes';
 import { MAX_PHOTO_COUNT } from '../../../domain/photos';
-import { cleanText } from '../../../domain/validation';
+import { sanitizeText } from '../../../domain/validation';
 import { formatInteger } from '../../../utils/formatNumbers';
 import PartsField from './PartsField';
 import ResultFields from './ResultFields';
 
 function formatLength(text) {
-  return `${formatInteger(cleanText(text).length)} / ${formatInteger(MAX_OUTCOME_TEXT_LENGTH)}`;
+  return `${formatInteger(sanitizeText(text).length)} / ${formatInteger(MAX_OUTCOME_TEXT_LENGTH)}`;
 }
 
 const OutcomeFields = ({ form, visiblePhotos, photoSources }) => {

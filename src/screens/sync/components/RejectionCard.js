@@ -49,7 +49,7 @@ const RejectionCard = ({ rejection }) => {
   const { outcome, photoIds } = rejection;
   const hasPhotos = photoIds.length > 0;
 
-  const removeNow = () => dispatch(removeRejection(rejection));
+  const handleRemove = () => dispatch(removeRejection(rejection));
   const confirmRemoval = () => setIsConfirming(true);
 
   return (
@@ -71,14 +71,14 @@ const RejectionCard = ({ rejection }) => {
         {isSiteWrite(rejection) && (
           <SiteRejectionActions
             siteId={rejection.subjectId}
-            onDismiss={removeNow}
+            onDismiss={handleRemove}
           />
         )}
         {!outcome && !isSiteWrite(rejection) && (
           <Button
             variant="secondary"
             label={hasPhotos ? 'Remove' : 'Dismiss'}
-            onPress={hasPhotos ? confirmRemoval : removeNow}
+            onPress={hasPhotos ? confirmRemoval : handleRemove}
           />
         )}
       </View>
@@ -88,7 +88,7 @@ const RejectionCard = ({ rejection }) => {
           detail="It was never sent, so this phone has the only copy."
           cancelLabel="Keep"
           confirmLabel="Remove for good"
-          onConfirm={removeNow}
+          onConfirm={handleRemove}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -19,15 +19,15 @@ const COORDINATE_KEYBOARD = Platform.select({
 });
 
 /** Until a pin is set, the map starts at the phone, or else at another of the company's sites. */
-const selectStartingPoint = state =>
+const selectDefaultMapCenter = state =>
   selectPosition(state) ?? Object.values(state.records.sites)[0];
 
 const PinField = () => {
   const { maps } = usePlatform();
   const { values, setValues } = useFormikContext();
-  const startingPoint = useSelector(selectStartingPoint);
+  const defaultMapCenter = useSelector(selectDefaultMapCenter);
   const pin = parsePin(values);
-  const mapCenter = maps.isAvailable && (pin ?? startingPoint);
+  const mapCenter = maps.isAvailable && (pin ?? defaultMapCenter);
 
   const setPin = point =>
     setValues(latestValues => ({ ...latestValues, ...toPinValues(point) }));
