@@ -1,15 +1,17 @@
-import { getDeviceDefaults } from '../standIns/deviceDefaults';
+import {
+  isAirplaneModeOn,
+  loadDeviceSettings,
+  saveDeviceSettings,
+  setAirplaneMode,
+} from './deviceSettings';
 
 const phoneWindow = document.getElementById('phone').contentWindow;
 const form = document.getElementById('controls');
 const notificationList = document.getElementById('notification-list');
 const { airplaneMode, refresh, barcode, openedApp } = form.elements;
 
-const settings = JSON.parse(localStorage.getItem('deviceSettings'));
-const permissions = {
-  ...getDeviceDefaults().permissions,
-  ...settings?.permissions,
-};
+const settings = loadDeviceSettings();
+const { permissions } = settings;
 
 /** The app refreshes its screen and re-reads permissions whenever connectivity is reported. */
 function reportConnectivity() {
@@ -32,9 +34,9 @@ function updateNotification({ type, dispatchId, circuitLabel, locality }) {
   notificationList.prepend(button);
 }
 
-airplaneMode.checked = document.cookie.includes('airplaneMode=true');
+airplaneMode.checked = isAirplaneModeOn();
 airplaneMode.onchange = () => {
-  document.cookie = `airplaneMode=${airplaneMode.checked}`;
+  setAirplaneMode(airplaneMode.checked);
   reportConnectivity();
 };
 
@@ -43,10 +45,7 @@ for (const name of Object.keys(permissions)) {
   checkbox.checked = permissions[name] === 'granted';
   checkbox.onchange = () => {
     permissions[name] = checkbox.checked ? 'granted' : 'blocked';
-    localStorage.setItem(
-      'deviceSettings',
-      JSON.stringify({ ...settings, permissions }),
-    );
+    saveDeviceSettings({ ...settings, permissions });
     Object.assign(phoneWindow.device.permissions, permissions);
     reportConnectivity();
   };

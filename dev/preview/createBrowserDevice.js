@@ -1,5 +1,6 @@
 import viewfinderSvg from '../seed/pictures/capacitor.svg?raw';
 import { getDeviceDefaults } from '../standIns/deviceDefaults';
+import { isAirplaneModeOn, loadDeviceSettings } from './deviceSettings';
 import { openFileStore } from './fileStore';
 import HtmlFrame from './HtmlFrame';
 import { pickPictures, resizePicture } from './pictures';
@@ -15,9 +16,7 @@ const keyValueStore = {
 function subscribeToConnectivity(listener) {
   const abortController = new AbortController();
   const reportConnectivity = () =>
-    listener(
-      navigator.onLine && !document.cookie.includes('airplaneMode=true'),
-    );
+    listener(navigator.onLine && !isAirplaneModeOn());
   window.addEventListener('online', reportConnectivity, {
     signal: abortController.signal,
   });
@@ -35,13 +34,9 @@ function notifyControls(message) {
 
 /** Returns the browser as a phone. Its storage and files survive a reload. */
 export async function createBrowserDevice() {
-  const defaults = getDeviceDefaults();
-  const settings = JSON.parse(localStorage.getItem('deviceSettings'));
-
   return {
-    ...defaults,
-    ...settings,
-    permissions: { ...defaults.permissions, ...settings?.permissions },
+    ...getDeviceDefaults(),
+    ...loadDeviceSettings(),
     keyValueStore,
     fileStore: await openFileStore(),
     viewfinderUri: URL.createObjectURL(
