@@ -40,7 +40,7 @@ function createHttpServer(app, options) {
     ...options,
     async fetch(request, bindings) {
       const response = await app.fetch(request, bindings);
-      // A WebSocket upgrade has no Node response for the listener below to set them on.
+      // A WebSocket upgrade emits no "request" event, so the listener below misses it.
       if (!bindings.outgoing) {
         RESPONSE_HEADERS.forEach((value, name) =>
           response.headers.set(name, value),
