@@ -30,6 +30,11 @@ module.exports = defineConfig({
     { name: 'bench', testDir: 'e2e/bench' },
     defineScreenshotProject('screenshots-light', { colorScheme: 'light' }),
     defineScreenshotProject('screenshots-dark', { colorScheme: 'dark' }),
-    defineScreenshotProject('screenshots-small', { viewport: SMALL_PHONE }),
+    {
+      ...defineScreenshotProject('screenshots-small', {
+        viewport: SMALL_PHONE,
+      }),
+      metadata: { hasLongText: true },
+    },
   ],
 });

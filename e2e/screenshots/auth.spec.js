@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { stallRequests, stubResponses } from '../support/pageRoutes';
 import {
   findField,
   findText,
@@ -7,7 +8,7 @@ import {
   submitSignIn,
   test,
 } from '../support/phonePage';
-import { captureScreen, stallRequests, stubResponses } from './capture';
+import { captureScreen } from './capture';
 
 const EMAIL = 'dana@clearwater.example';
 

@@ -7,6 +7,11 @@ import {
   submitHandoff,
 } from '../support/installPage';
 import {
+  disconnectNetwork,
+  stallRequests,
+  stubResponses,
+} from '../support/pageRoutes';
+import {
   findField,
   findText,
   pressControl,
@@ -14,15 +19,9 @@ import {
   takePhoto,
   test,
 } from '../support/phonePage';
+import { signInAsSeedUser, waitForPrefetch } from '../support/seedPage';
 import { buildCompleteSlots, putSite } from '../support/siteFixtures';
-import {
-  captureScreen,
-  cutNetwork,
-  signInAsSeedUser,
-  stallRequests,
-  stubResponses,
-  waitForPrefetch,
-} from './capture';
+import { captureScreen } from './capture';
 
 const SITES_URL = /\/api\/sites/;
 
@@ -61,7 +60,7 @@ test('installs: list', async ({ page }) => {
   await expect(findText(page, 'No sites match')).toBeVisible();
   await captureScreen(page, 'installs-no-match');
   await pressControl(page, 'Clear search');
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await captureScreen(page, 'installs-offline');
 });
 
@@ -199,7 +198,7 @@ test('installs: site detail', async ({ page }) => {
   await findField(page, 'Access notes').fill('Side gate');
   await openStep(page, 'Review');
   await captureScreen(page, 'site-editing');
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await pressControl(page, 'Close');
   await expect(findText(page, 'You have unfinished edits')).toBeVisible();
   await expect(findText(page, "You're offline")).toBeVisible();
@@ -213,7 +212,7 @@ test('installs: site not cached', async ({ page }) => {
   await pressControl(page, /Handed off/);
   await captureScreen(page, 'site-loading');
   await pressControl(page, 'Back');
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await pressControl(page, /Handed off/);
   await captureScreen(page, 'site-error');
 });

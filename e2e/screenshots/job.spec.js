@@ -1,11 +1,7 @@
+import { disconnectNetwork, rewriteResponses } from '../support/pageRoutes';
 import { findField, pressControl, test } from '../support/phonePage';
-import {
-  captureScreen,
-  cutNetwork,
-  rewriteResponses,
-  signInAsSeedUser,
-  waitForPrefetch,
-} from './capture';
+import { signInAsSeedUser, waitForPrefetch } from '../support/seedPage';
+import { captureScreen } from './capture';
 
 const DETAIL_URL = '**/api/dispatches/*';
 const OFFER_ROW = /\d left/;
@@ -41,7 +37,7 @@ test('job: progress', async ({ page }) => {
   await captureScreen(page, 'job-on-site');
   await pressControl(page, 'Back');
   await waitForPrefetch(page);
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await pressControl(page, OFFER_ROW);
   await pressControl(page, 'Accept');
   await pressControl(page, 'En route');

@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 import { createDispatch, createTechnician } from '../support/fixtures';
 import {
+  disconnectNetwork,
+  stallRequests,
+  stubResponses,
+} from '../support/pageRoutes';
+import {
   fillOutcome,
   findField,
   findText,
@@ -9,14 +14,8 @@ import {
   takePhoto,
   test,
 } from '../support/phonePage';
-import {
-  captureScreen,
-  cutNetwork,
-  signInAsSeedUser,
-  stallRequests,
-  stubResponses,
-  waitForPrefetch,
-} from './capture';
+import { signInAsSeedUser, waitForPrefetch } from '../support/seedPage';
+import { captureScreen } from './capture';
 
 async function openOutcomeForm(page) {
   await pressControl(page, /On site/);
@@ -95,7 +94,7 @@ test('outcome: submitted', async ({ page }) => {
 test('sync: offline, then rejected', async ({ page }) => {
   await signInAsSeedUser(page, 'well');
   await waitForPrefetch(page);
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await openOutcomeForm(page);
   await fillOutcome(page);
   await takePhoto(page);

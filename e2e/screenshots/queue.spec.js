@@ -1,11 +1,11 @@
-import { pressControl, test } from '../support/phonePage';
 import {
-  captureScreen,
   rewriteResponses,
-  signInAsSeedUser,
   stallRequests,
   stubResponses,
-} from './capture';
+} from '../support/pageRoutes';
+import { pressControl, test } from '../support/phonePage';
+import { signInAsSeedUser } from '../support/seedPage';
+import { captureScreen } from './capture';
 
 const QUEUE_URL = '**/api/dispatches';
 

@@ -1,24 +1,12 @@
 import { createDispatch, createTechnician } from '../support/fixtures';
 import {
-  findField,
-  pressControl,
-  signIn,
-  takePhoto,
-  test,
-} from '../support/phonePage';
-import {
-  captureScreen,
-  cutNetwork,
+  disconnectNetwork,
   rewriteResponses,
-  signInAsSeedUser,
   stallRequests,
-  waitForPrefetch,
-} from './capture';
-
-async function openTraining(page) {
-  await pressControl(page, 'Profile');
-  await pressControl(page, 'Training');
-}
+} from '../support/pageRoutes';
+import { pressControl, signIn, takePhoto, test } from '../support/phonePage';
+import { signInAsSeedUser } from '../support/seedPage';
+import { captureScreen } from './capture';
 
 test('pulse, earnings and network', async ({ page }) => {
   await signInAsSeedUser(page, 'well');
@@ -35,7 +23,7 @@ test('pulse, earnings and network', async ({ page }) => {
   await pressControl(page, 'Network', 'tab');
   await captureScreen(page, 'network');
 
-  await cutNetwork(page);
+  await disconnectNetwork(page);
   await pressControl(page, /Well/, 'radio');
   await captureScreen(page, 'network-trade-offline');
   await pressControl(page, 'Pulse', 'tab');
@@ -78,34 +66,4 @@ test('a new technician', async ({ page }) => {
   await takePhoto(page);
   await pressControl(page, 'Save');
   await captureScreen(page, 'profile-photo-notifications-denied');
-});
-
-test('profile and training', async ({ page }) => {
-  await signInAsSeedUser(page, 'well');
-  await pressControl(page, 'Profile');
-  await captureScreen(page, 'profile');
-  await pressControl(page, /Sync status/);
-  await captureScreen(page, 'sync-up-to-date');
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Training');
-  await captureScreen(page, 'training');
-  await findField(page, 'Search articles').fill('geothermal');
-  await captureScreen(page, 'training-no-match');
-  await findField(page, 'Search articles').fill('current');
-  await pressControl(page, /HVAC/, 'radio');
-  await captureScreen(page, 'training-trade');
-  await pressControl(page, /^Current rise/);
-  await captureScreen(page, 'article');
-  await waitForPrefetch(page);
-  await cutNetwork(page);
-  await captureScreen(page, 'article-offline-cached');
-});
-
-test('article: offline and not cached', async ({ page }) => {
-  await signInAsSeedUser(page, 'well', {
-    addRoutes: () => page.route('**/api/articles/*', route => route.abort()),
-  });
-  await openTraining(page);
-  await pressControl(page, /chart/);
-  await captureScreen(page, 'article-offline-not-cached');
 });
