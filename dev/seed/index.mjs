@@ -19,7 +19,7 @@ import { createRandom } from './random.mjs';
 import { createSites } from './sites.mjs';
 import { runInOuterTransaction } from './transaction.mjs';
 
-const ARTICLE_DIRECTORY = fileURLToPath(
+export const ARTICLE_DIRECTORY = fileURLToPath(
   new URL('../../server/articles', import.meta.url),
 );
 

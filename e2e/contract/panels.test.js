@@ -100,10 +100,10 @@ async function isAccepted(request) {
   }
 }
 
-/** Applies `edits` to two 60 A panels, each with a 30 A breaker in slot 7, and returns both sides' verdicts. */
-async function collectVerdicts(edits) {
+/** Applies `edits` to two 60 A panels, each with a 30 A breaker in slot 7, and returns both sides' results. */
+async function collectResults(edits) {
   const id = randomUUID();
-  const verdicts = { app: [], server: [] };
+  const results = { app: [], server: [] };
   let draft = {
     panels: [0, 1].map(() =>
       buildPanel({ mainAmps: 60, slots: [buildSlot({ slotNumber: 7 })] }),
@@ -112,13 +112,11 @@ async function collectVerdicts(edits) {
   for (const edit of edits) {
     const { isValid, editedDraft } = EDITS[edit.type](draft, edit);
     const { panels } = editedDraft;
-    verdicts.app.push(isValid);
-    verdicts.server.push(
-      await isAccepted(putSite(electrician, { id, panels })),
-    );
+    results.app.push(isValid);
+    results.server.push(await isAccepted(putSite(electrician, { id, panels })));
     draft = isValid ? editedDraft : draft;
   }
-  return verdicts;
+  return results;
 }
 
 test('the app and the server accept the same panel edits', () =>
@@ -126,7 +124,7 @@ test('the app and the server accept the same panel edits', () =>
     fc.asyncProperty(
       fc.array(editArbitrary, { minLength: 10, maxLength: 15 }),
       async edits => {
-        const { app, server } = await collectVerdicts(edits);
+        const { app, server } = await collectResults(edits);
 
         expect(app).toEqual(server);
       },
@@ -156,7 +154,7 @@ test.each([
 ])('both reject %s', async (_, edits) => {
   const expected = [true, false];
 
-  expect(await collectVerdicts(edits)).toEqual({
+  expect(await collectResults(edits)).toEqual({
     app: expected,
     server: expected,
   });

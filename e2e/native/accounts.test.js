@@ -13,6 +13,7 @@ import {
   launchApp,
   launchSignedIn,
   pressControl,
+  signOut,
   submitSignIn,
 } from '../support/nativePhone';
 
@@ -107,9 +108,7 @@ test('signing out offline removes the tokens and cached server data', async () =
   await phone.waitUntilStored('Side gate');
   phone.setConnected(false);
 
-  await pressControl('Profile');
-  await pressControl('Sign out');
-  await pressControl('Yes, sign out');
+  await signOut();
 
   await waitFor(() =>
     expect(phone.getStoredText()).not.toMatch(/Side gate|accessToken|Dana/),

@@ -3,8 +3,8 @@ import { callApi } from '../support/backend';
 import { createElectrician } from '../support/fixtures';
 import {
   closeSheetWith,
+  delayNextSave,
   fillSiteDetails,
-  holdNextSave,
   launchOnInstalls,
   launchOnSite,
   launchWithSite,
@@ -134,7 +134,7 @@ describe('deleting a draft', () => {
 
   test('removes it from the server when its save is in flight', async () => {
     const { electrician, phone } = await launchOnInstalls();
-    const releaseSave = holdNextSave(phone);
+    const releaseSave = delayNextSave(phone);
     await createAndCloseDraft();
     await deleteDraft();
 

@@ -10,6 +10,7 @@ import {
 } from '../support/installPhone';
 import { fillField, pressControl } from '../support/nativePhone';
 import { buildUnmappedSlots, SITE_ADDRESS } from '../support/siteFixtures';
+import { interceptWrites, rejectWrite } from '../support/storageFaults';
 
 function pressAndroidBack() {
   screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose();
@@ -154,11 +155,7 @@ describe('text typed in a sheet', () => {
   test('stays in the sheet when storage fails', async () => {
     const phone = await launchWithTypedLabel();
     await pressControl('50 A', 'radio');
-    const { setMany } = phone.platform.storage;
-    phone.platform.storage.setMany = entries =>
-      Object.keys(entries).some(key => key.includes('siteDrafts'))
-        ? Promise.reject(new Error('ENOSPC'))
-        : setMany(entries);
+    interceptWrites(phone, 'siteDrafts', rejectWrite);
 
     await pressControl('Save');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildRefusal,
   closeSheetWith,
-  holdNextSave,
+  delayNextSave,
   interceptNextSave,
   launchOnSite,
   openStep,
@@ -45,7 +45,7 @@ test.each([
   ['never answered', forward => forward().then(() => undefined)],
 ])('a save replaces one in flight that is then %s', async (_, getReply) => {
   const { electrician, phone } = await launchOnSite();
-  const releaseSave = holdNextSave(phone, getReply);
+  const releaseSave = delayNextSave(phone, getReply);
   await submitAccessNotes('First');
   await submitAccessNotes('Second');
 
@@ -75,7 +75,7 @@ test('a timed-out save that arrives after its replacement changes nothing', asyn
 
 test('a late confirmation keeps newer edits and advances their version', async () => {
   const { electrician, phone } = await launchOnSite();
-  const releaseSave = holdNextSave(phone);
+  const releaseSave = delayNextSave(phone);
   await submitAccessNotes('First');
   await openStep('Site');
   await fillField('Access notes', 'Typed meanwhile');
@@ -127,7 +127,7 @@ test('Sync status leads to a refused site, which keeps its edits and names the c
 
 test('a refused save drops its handoff and reopens the wizard', async () => {
   const { phone } = await launchOnCompleteSite();
-  const releaseSave = holdNextSave(phone, () => buildRefusal('slot_occupied'));
+  const releaseSave = delayNextSave(phone, () => buildRefusal('slot_occupied'));
   await submitHandoff();
   await screen.findByText('Handoff waiting to send');
 
@@ -175,10 +175,10 @@ describe('an equipment photo uploads once', () => {
 
   test('when its save is replaced in flight', async () => {
     const { phone } = await launchOnCompleteSite();
-    const releaseFirstSave = holdNextSave(phone);
+    const releaseFirstSave = delayNextSave(phone);
     await submitPhoto();
     await submitAccessNotes('Later');
-    const releaseSecondSave = holdNextSave(phone);
+    const releaseSecondSave = delayNextSave(phone);
 
     releaseFirstSave();
     await phone.waitUntilStored('"baseVersion":2');

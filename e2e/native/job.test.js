@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { runAdminCommand } from '../support/backend';
 import {
+  cancelDispatch,
   createDispatch,
   createElectrician,
   createSite,
@@ -154,7 +154,7 @@ test('a hub electrician is told when the open job has closed', async () => {
   await pressControl('Barn well');
   await screen.findByText('Equipment');
 
-  await runAdminCommand('dispatch cancel', { id: job.id });
+  await cancelDispatch(job.id);
 
   expect(
     await screen.findByRole('heading', { name: 'No longer available' }),

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../../dev/standIns/createTestDevice';
 import { DECLINE_REASONS } from '../../src/domain/decline';
 import { runSql } from '../support/backend';
-import { createDeferred } from '../support/faultProxy';
+import { createDeferred } from '../support/createDeferred';
 import {
   createDispatch,
   createElectrician,

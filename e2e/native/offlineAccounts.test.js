@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { runAdminCommand, runSql } from '../support/backend';
-import { createUser } from '../support/fixtures';
+import { runAdminCommand } from '../support/backend';
+import { createUser, revokeSessions } from '../support/fixtures';
 import {
   fillField,
   openOutcomeForm,
   pressControl,
   pullToRefresh,
+  signOut,
   submitSignIn,
   takePhoto,
 } from '../support/nativePhone';
@@ -15,7 +16,6 @@ import {
   FINDING,
   launchWithJob,
   launchWithUnsentOutcome,
-  signOut,
 } from '../support/offlineSteps';
 
 test('the sign-out sheet counts the unsent changes', async () => {
@@ -84,7 +84,7 @@ test('a forced sign-out on the outcome form keeps the draft and its photo', asyn
   await openOutcomeForm();
   await fillField('Finding', FINDING);
   await takePhoto();
-  await runSql('DELETE FROM sessions WHERE user_id = $1', technician.id);
+  await revokeSessions(technician);
   phone.setConnected(true);
   await expectText('You were signed out');
 

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { runAdminCommand } from '../support/backend';
-import { createUser, expireOffer, postTransition } from '../support/fixtures';
+import {
+  cancelDispatch,
+  createUser,
+  expireOffer,
+  postTransition,
+} from '../support/fixtures';
 import {
   fillField,
   openOutcomeForm,
@@ -17,8 +21,7 @@ import {
   submitOutcome,
 } from '../support/offlineSteps';
 
-const cancelJob = ({ job }) =>
-  runAdminCommand('dispatch cancel', { id: job.id });
+const cancelJob = ({ job }) => cancelDispatch(job.id);
 const expireJob = ({ job }) => expireOffer(job.id);
 const acceptAsColleague = async ({ technician, job }) =>
   postTransition(await createUser(technician.company), job.id, 'accept');

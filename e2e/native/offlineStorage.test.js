@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createDeferred } from '../support/faultProxy';
+import { createDeferred } from '../support/createDeferred';
 import { getDispatch } from '../support/fixtures';
 import {
   fillField,
   fillOutcome,
   openOutcomeForm,
   pressControl,
+  signOut,
   takePhoto,
 } from '../support/nativePhone';
 import {
@@ -16,25 +17,11 @@ import {
   interceptRequests,
   launchWithJob,
   launchWithUnsentOutcome,
-  signOut,
   submitOutcome,
 } from '../support/offlineSteps';
+import { interceptWrites, rejectWrite } from '../support/storageFaults';
 
 const STORAGE_FAILED_TEXT = "Couldn't save on this phone";
-
-/** Awaits `beforeWrite()` ahead of each write to `collection`. Returns a function that undoes this. */
-function interceptWrites({ platform: { storage } }, collection, beforeWrite) {
-  const { setMany } = storage;
-  storage.setMany = async entries => {
-    if (Object.keys(entries).some(key => key.includes(`/${collection}/`))) {
-      await beforeWrite();
-    }
-    return setMany(entries);
-  };
-  return () => Object.assign(storage, { setMany });
-}
-
-const rejectWrite = () => Promise.reject(new Error('SQLITE_FULL'));
 
 async function restartToQueue(phone) {
   phone.restartApp();

@@ -5,6 +5,7 @@ import {
   launchSignedIn,
   pressControl,
   pullToRefresh,
+  signOut,
 } from '../support/nativePhone';
 
 async function launchPlumber(notifications = 'granted') {
@@ -108,9 +109,7 @@ test('signing out offline stops the gateway', async () => {
   await waitForRegistration(push);
   phone.setConnected(false);
 
-  await pressControl('Profile');
-  await pressControl('Sign out');
-  await pressControl('Yes, sign out');
+  await signOut();
 
   await waitFor(() => expect(push.token).toBeNull());
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { runAdminCommand, runSql } from '../support/backend';
+import { runSql } from '../support/backend';
 import {
+  cancelDispatch,
   createDispatch,
   createElectrician,
   createTechnician,
@@ -57,7 +58,7 @@ test('a cancelled job leaves the queue with a message', async () => {
   const job = await createDispatch(technician, { state: 'en_route' });
   await launchSignedIn(technician);
   await screen.findByText('Barn well');
-  await runAdminCommand('dispatch cancel', { id: job.id });
+  await cancelDispatch(job.id);
 
   await pullToRefresh();
 

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { runSql } from '../support/backend';
-import { createDeferred } from '../support/faultProxy';
-import { expireAccessTokens } from '../support/fixtures';
+import { createDeferred } from '../support/createDeferred';
+import { expireAccessTokens, revokeSessions } from '../support/fixtures';
 import {
   fillField,
   fillOutcome,
@@ -83,7 +82,7 @@ test('regression case 5: a queued outcome syncs after a refused refresh and a ne
   const { technician, job, phone } = await launchWithUnsentOutcome({
     photoCount: 1,
   });
-  await runSql('DELETE FROM sessions WHERE user_id = $1', technician.id);
+  await revokeSessions(technician);
   phone.setConnected(true);
   await expectText('You were signed out');
   await expectText('2 unsent changes saved on this phone');

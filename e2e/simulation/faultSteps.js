@@ -1,8 +1,13 @@
 import { signOut } from '../../src/store/auth';
 import { fetchJob, refreshQueue } from '../../src/store/dispatches';
 import { selectOutboxEntries } from '../../src/store/outbox';
-import { runAdminCommand, runSql } from '../support/backend';
-import { expireAccessTokens, postTransition } from '../support/fixtures';
+import { runSql } from '../support/backend';
+import {
+  cancelDispatch,
+  expireAccessTokens,
+  postTransition,
+  revokeSessions,
+} from '../support/fixtures';
 import { setClockSkew } from './deviceClock';
 import { advanceJob } from './userSteps';
 import { waitUntil } from './waitUntil';
@@ -18,7 +23,7 @@ function waitUntilOutboxEmpty(phone) {
   return waitUntil(
     'the outbox is empty',
     () =>
-      !phone.isUsable() || selectOutboxEntries(phone.getState()).length === 0,
+      !phone.isSignedIn() || selectOutboxEntries(phone.getState()).length === 0,
   );
 }
 
@@ -40,8 +45,7 @@ export const changeClock = (run, { clockSkewMs }) => setClockSkew(clockSkewMs);
 
 export const expireToken = ({ technician }) => expireAccessTokens(technician);
 
-export const revokeSession = ({ technician }) =>
-  runSql('DELETE FROM sessions WHERE user_id = $1', technician.id);
+export const revokeSession = ({ technician }) => revokeSessions(technician);
 
 export const acceptAsColleague = ({ colleague, jobs }, { jobIndex }) =>
   postTransition(colleague, jobs[jobIndex].id, 'accept').catch(
@@ -49,9 +53,7 @@ export const acceptAsColleague = ({ colleague, jobs }, { jobIndex }) =>
   );
 
 export const cancelAsAdministrator = ({ jobs }, { jobIndex }) =>
-  runAdminCommand('dispatch cancel', { id: jobs[jobIndex].id }).catch(
-    rethrowUnlessConflict,
-  );
+  cancelDispatch(jobs[jobIndex].id).catch(rethrowUnlessConflict);
 
 // The expireOffer fixture also locks users, so it can deadlock with a transition in flight.
 export const expireJobOffer = ({ jobs }, { jobIndex }) =>

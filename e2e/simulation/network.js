@@ -1,7 +1,7 @@
+import { createDeferred } from '../support/createDeferred';
 import {
   createApiReply,
   createCaptivePortalReply,
-  createDeferred,
   startFaultProxy,
 } from '../support/faultProxy';
 

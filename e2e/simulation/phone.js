@@ -4,7 +4,7 @@ import { createStore } from '../../src/store/createStore';
 import { selectUnsentCount } from '../../src/store/outbox';
 import { selectUser } from '../../src/store/session';
 import { startSync } from '../../src/sync/startSync';
-import { createDeferred } from '../support/faultProxy';
+import { createDeferred } from '../support/createDeferred';
 import { PASSWORD } from '../support/fixtures';
 
 const TIMING = {
@@ -90,7 +90,7 @@ export function createPhone({ device, apiUrl, user, countEvent, onChange }) {
     /** `{ faultName, writeCount }`: the fault that follows `writeCount` successful writes. */
     storageFault: null,
     getState: () => app.store.getState(),
-    isUsable: () =>
+    isSignedIn: () =>
       app !== null && !app.isKilled && selectUser(phone.getState()) !== null,
 
     /** Resolves with `{ result }` once the app confirms `thunk`, or with null if it fails or is killed first. */
@@ -108,9 +108,9 @@ export function createPhone({ device, apiUrl, user, countEvent, onChange }) {
       app.exit.resolve(null);
     },
 
-    /** Restarts a killed app and signs the user in, as often as it takes. */
-    async makeUsable() {
-      while (!phone.isUsable()) {
+    /** Restarts a killed app and signs the user in, retrying until both succeed. */
+    async ensureSignedIn() {
+      while (!phone.isSignedIn()) {
         if (app === null || app.isKilled) {
           await startApp();
           if (selectUnsentCount(phone.getState()) > 0) {

@@ -52,11 +52,11 @@ async function offerJobs({ technician, sites }) {
 }
 
 const isSyncIdle = phone =>
-  !phone.isUsable() || selectUnsentCount(phone.getState()) === 0;
+  !phone.isSignedIn() || selectUnsentCount(phone.getState()) === 0;
 
 async function runStep(run, step) {
   const { phone, network } = run;
-  await phone.makeUsable();
+  await phone.ensureSignedIn();
   await STEPS[step.type](run, step);
   const targetCount = network.finishedCount + step.requestCount;
   await waitUntil(
@@ -75,11 +75,11 @@ async function recoverPhone({ phone, device, network }) {
   }
   let isRecovered = false;
   while (!isRecovered) {
-    await phone.makeUsable();
+    await phone.ensureSignedIn();
     await waitUntil('nothing is unsent', () => isSyncIdle(phone));
     network.clearFaults();
     phone.storageFault = null;
-    isRecovered = phone.isUsable() && (await phone.runThunk(refreshQueue()));
+    isRecovered = phone.isSignedIn() && (await phone.runThunk(refreshQueue()));
   }
 }
 
@@ -100,7 +100,7 @@ export async function runSchedule(fixture, schedule, countEvent) {
 
   try {
     setClockSkew(schedule.clockSkewMs);
-    await phone.makeUsable();
+    await phone.ensureSignedIn();
     await waitUntil(
       'the offers are cached',
       () => selectQueue(phone.getState()).length === JOB_COUNT,

@@ -71,7 +71,7 @@ export async function editDraft(run, { jobIndex, photoCount }) {
 export async function advanceJob(run, { jobIndex, actionCount, photoCount }) {
   const { phone } = run;
   const job = run.jobs[jobIndex];
-  for (let index = 0; index < actionCount && phone.isUsable(); index += 1) {
+  for (let index = 0; index < actionCount && phone.isSignedIn(); index += 1) {
     const state = getQueueState(run, job);
     const draft = selectOutcomeDraft(phone.getState(), job.id);
     if (NEXT_ACTIONS_BY_STATE[state]) {

@@ -7,8 +7,7 @@ import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import { seedDatabase } from '../../dev/seed/index.mjs';
+import { ARTICLE_DIRECTORY, seedDatabase } from '../../dev/seed/index.mjs';
 import { createProgram } from '../../server/src/admin/program.js';
 import { importArticles } from '../../server/src/articles/service.js';
 import { loadConfig, parseConfig } from '../../server/src/config.js';
@@ -22,10 +21,6 @@ import { queryRows } from '../../server/src/database/sql.js';
 import { createDependencies } from '../../server/src/dependencies.js';
 import { startScheduledTasks } from '../../server/src/scheduled-tasks.js';
 import { startServer } from '../../server/src/server.js';
-
-const ARTICLE_DIRECTORY = fileURLToPath(
-  new URL('../../server/articles', import.meta.url),
-);
 
 const OPERATIONS = {
   seedDatabase,

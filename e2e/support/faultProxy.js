@@ -19,15 +19,6 @@ export function createCaptivePortalReply(status) {
   };
 }
 
-/** Returns `{ promise, resolve }`. A handler awaits `promise` to withhold a reply. */
-export function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise(resolve => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
-}
-
 async function forwardRequest({ method, url, headers, body }) {
   const request = http.request(process.env.TEST_API_URL + url, {
     method,

@@ -1,6 +1,7 @@
 /* global expect */
 import { screen, waitFor } from '@testing-library/react-native';
-import { createApiReply, createDeferred } from './faultProxy';
+import { createDeferred } from './createDeferred';
+import { createApiReply } from './faultProxy';
 import { createElectrician } from './fixtures';
 import { fillField, launchSignedIn, pressControl } from './nativePhone';
 import {
@@ -109,7 +110,7 @@ export function interceptNextSave(phone, handlePut) {
 }
 
 /** Keeps the next PUT in flight, and returns the function that delivers `getReply`'s result. */
-export function holdNextSave(phone, getReply = forward => forward()) {
+export function delayNextSave(phone, getReply = forward => forward()) {
   const release = createDeferred();
   interceptNextSave(phone, async forward => {
     const reply = await getReply(forward);

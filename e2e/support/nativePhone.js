@@ -93,6 +93,13 @@ export async function launchSignedIn(user, options) {
   return phone;
 }
 
+export async function signOut() {
+  await pressControl('Profile');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  await screen.findByText('Welcome back');
+}
+
 export async function openOutcomeForm() {
   await pressControl('On site');
   await pressControl('Record outcome');

@@ -44,13 +44,6 @@ export async function launchWithUnsentOutcome({ photoCount, timing } = {}) {
   return launch;
 }
 
-export async function signOut() {
-  await pressControl('Profile');
-  await pressControl('Sign out');
-  await pressControl('Yes, sign out');
-  await screen.findByText('Welcome back');
-}
-
 /** Passes the requests to `url` through `handleRequest`, and forwards the others. */
 export function interceptRequests(phone, url, handleRequest) {
   phone.handleRequest = (request, forward) =>

@@ -1,7 +1,7 @@
+import { createDeferred } from '../../e2e/support/createDeferred';
 import {
   createApiReply,
   createCaptivePortalReply,
-  createDeferred,
   startFaultProxy,
 } from '../../e2e/support/faultProxy';
 import { createApiClient } from './client';
