@@ -41,16 +41,29 @@ test('the chart has a spoken summary', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a flat zero series with a zero baseline draws a valid path and no percentage', async () => {
-  const series = [1, 2].map(minutes => ({
-    t: new Date(Date.now() - minutes * 60_000),
-    amps: 0,
-  }));
+describe('a flat zero series with a zero baseline', () => {
+  async function openZeroOffer() {
+    const series = [1, 2].map(minutes => ({
+      t: new Date(Date.now() - minutes * 60_000),
+      amps: 0,
+    }));
 
-  await openOffer({ event: { baselineAmps: 0, currentAmps: 0, series } });
+    await openOffer({ event: { baselineAmps: 0, currentAmps: 0, series } });
+  }
 
-  expect(screen.getByTestId('signature-trace').props.d).toMatch(/^M[\d.,L]+$/);
-  expect(screen.queryByText(/%/)).not.toBeOnTheScreen();
+  test('draws a valid path', async () => {
+    await openZeroOffer();
+
+    expect(screen.getByTestId('signature-trace').props.d).toMatch(
+      /^M[\d.,L]+$/,
+    );
+  });
+
+  test('shows no percentage', async () => {
+    await openZeroOffer();
+
+    expect(screen.queryByText(/%/)).not.toBeOnTheScreen();
+  });
 });
 
 test('without a Maps key, Navigate still opens the map app', async () => {

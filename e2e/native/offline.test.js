@@ -9,6 +9,7 @@ import {
   createElectrician,
   createSite,
   createTechnician,
+  createTechnicianWithHistory,
 } from '../support/fixtures';
 import {
   fillOutcome,
@@ -101,6 +102,25 @@ test('a job that was never opened opens offline with its chart, equipment photo 
   await pressControl('What to check first');
   await expectText(/<body>\s*<\w+>/);
 });
+
+test.each([
+  ['Pulse', '1 of 1 accepted'],
+  ['Earnings', '1 job · $145.00'],
+  ['Network', 'Valley well'],
+])(
+  '%s opens offline after a restart without an earlier visit',
+  async (tabName, expectedText) => {
+    const phone = await launchSignedIn(await createTechnicianWithHistory(1));
+    // Article bodies are prefetched after these screens.
+    await phone.waitUntilStored('"body":');
+    phone.setConnected(false);
+    phone.restartApp();
+
+    await pressControl(tabName, 'tab');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('an accept is marked as unconfirmed until the server confirms it', async () => {
   const { job, phone } = await launchWithJob('offered');

@@ -169,6 +169,18 @@ export async function createDispatch(
   return getDispatch(dispatchId);
 }
 
+export async function createTechnicianWithHistory(completedCount) {
+  const technician = await createTechnician();
+  const site = await createSite(
+    await createElectrician(technician.sphere),
+    'well',
+  );
+  for (let index = 0; index < completedCount; index += 1) {
+    await createDispatch(technician, { site, state: 'completed' });
+  }
+  return technician;
+}
+
 export function cancelDispatch(dispatchId) {
   return runAdminCommand('dispatch cancel', { id: dispatchId });
 }

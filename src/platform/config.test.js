@@ -7,14 +7,17 @@ jest.mock('react-native-config', () => ({}));
 
 afterEach(() => jest.restoreAllMocks());
 
-test('returns API_URL without a trailing slash, and the package version', () => {
+test('returns API_URL without a trailing slash', () => {
   jest.replaceProperty(global, '__DEV__', false);
   Config.API_URL = 'https://api.example.com/';
 
-  expect(loadConfig()).toEqual({
-    apiUrl: 'https://api.example.com',
-    appVersion: version,
-  });
+  expect(loadConfig().apiUrl).toBe('https://api.example.com');
+});
+
+test('returns the package version', () => {
+  Config.API_URL = 'https://api.example.com';
+
+  expect(loadConfig().appVersion).toBe(version);
 });
 
 test('accepts HTTP in a debug build', () => {

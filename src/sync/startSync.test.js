@@ -85,13 +85,15 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('a request times out after 15 s and a photo upload after 120 s', async () => {
+test.each([
+  ['/dispatches', 15_000],
+  ['/photos', 120_000],
+])('a request to %s times out after %i ms', async (url, expectedTimeoutMs) => {
   await queueUpload(await takePhoto());
 
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(findRequests('/dispatches')[0].timeout).toBe(15_000);
-  expect(findRequests('/photos')[0].timeout).toBe(120_000);
+  expect(findRequests(url)[0].timeout).toBe(expectedTimeoutMs);
 });
 
 test.each([

@@ -1,5 +1,3 @@
-import { formatAmps, formatShortMoney } from './formatNumbers';
-import { getInitials } from './formatText';
 import {
   formatAge,
   formatMinutesAndSeconds,
@@ -11,28 +9,6 @@ import {
 const NOW = new Date(2027, 0, 8, 9, 41);
 
 afterEach(() => setClockFormat(false));
-
-test.each([
-  [4.49, '4.49 A'],
-  [0, '0 A'],
-  [14.8, '14.8 A'],
-])('formatAmps(%d) is %s', (amps, expected) => {
-  expect(formatAmps(amps)).toBe(expected);
-});
-
-test.each([
-  [14500, '$145'],
-  [120050, '$1,200.50'],
-])('formatShortMoney(%i) is %s', (cents, expected) => {
-  expect(formatShortMoney(cents)).toBe(expected);
-});
-
-test.each([
-  ['Mary Jo van Dyke', 'MD'],
-  ['émile', 'É'],
-])('the initials of %s are %s', (name, expected) => {
-  expect(getInitials(name)).toBe(expected);
-});
 
 test.each([
   [702, '11:42'],
