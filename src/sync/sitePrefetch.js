@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listSlots } from '../domain/circuits';
-import { downloadPhoto, selectHasPhotoFile } from '../store/photos';
 import { isOlderSite } from '../domain/sites';
+import { downloadPhoto, selectHasPhotoFile } from '../store/photos';
 import { selectPrefetchedSummaries } from '../store/siteLists';
 import {
   fetchRevisions,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
@@ -11,7 +12,6 @@ import ConnectionBanner from '../../containers/ConnectionBanner';
 import { appliesToTrade, matchesSearch } from '../../domain/articles';
 import { useRequest } from '../../hooks/useRequest';
 import { fetchArticles, selectArticlesResponse } from '../../store/articles';
-import IconTile from '../../components/IconTile';
 import { EVENT_KIND_ICONS, TRADE_ICONS } from '../../theme';
 
 function buildSections(articles) {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
 import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
 import {
   refreshPosition,
   requestPermission,
