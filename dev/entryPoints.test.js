@@ -65,6 +65,11 @@ function describeInterface(value) {
   );
 }
 
+// The navigator's animation ends on a real timer, so React schedules renders as it does on a phone.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 test('the stand-ins and the native adapters expose the same interface', () => {
   const standInPlatform = createStandInPlatform(createTestDevice(), '/api');
 
