@@ -1,5 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { PASSWORD } from '../test/factories.js';
+import { rejectWrites } from '../test/failures.js';
 import {
   buildOperationInput,
   createOperationRecords,
@@ -8,17 +9,6 @@ import {
 import { setUpTestServer, testServer } from '../test/test-server.js';
 
 setUpTestServer();
-
-/** Makes every write to `table` fail with a PostgreSQL error that quotes the whole row. */
-async function rejectWrites(table) {
-  const { pool } = testServer.dependencies;
-  await pool.query(
-    `ALTER TABLE ${table} ADD CONSTRAINT injected_failure CHECK (false) NOT VALID`,
-  );
-  onTestFinished(() =>
-    pool.query(`ALTER TABLE ${table} DROP CONSTRAINT injected_failure`),
-  );
-}
 
 test.each([
   ['redeemInvitation', 'users'],

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
@@ -6,6 +5,7 @@ import https from 'node:https';
 import path from 'node:path';
 import selfsigned from 'selfsigned';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { generateDatabaseUrl } from '../test/database-url.js';
 import {
   createOfferedDispatch,
   createOnSiteDispatch,
@@ -18,11 +18,7 @@ import { sendWrite } from '../test/requests.js';
 import { setUpTestServer, testServer } from '../test/test-server.js';
 import { assertDatabaseMigrated } from './database/migration-status.js';
 import { runTransaction } from './database/pool.js';
-import {
-  createDatabase,
-  dropDatabase,
-  replaceDatabaseName,
-} from './database/provisioning.js';
+import { createDatabase, dropDatabase } from './database/provisioning.js';
 import { startServer } from './server.js';
 
 setUpTestServer();
@@ -39,9 +35,8 @@ describe('start-up', () => {
   test.each(['bin/start.js', 'bin/admin.js sphere list'])(
     '%s on an unmigrated database names the command to run',
     async command => {
-      const databaseUrl = replaceDatabaseName(
+      const databaseUrl = generateDatabaseUrl(
         testServer.dependencies.config.databaseUrl,
-        `inrush_test_${randomUUID()}`,
       );
       await createDatabase(databaseUrl);
       onTestFinished(() => dropDatabase(databaseUrl));
@@ -51,6 +46,19 @@ describe('start-up', () => {
       });
 
       await expectOneLineFailure(script, 'npm run migrate');
+    },
+  );
+
+  test.each(['bin/start.js', 'bin/admin.js sphere list'])(
+    '%s on a missing database names DATABASE_URL',
+    async command => {
+      const script = spawnScript(command.split(' '), {
+        DATABASE_URL: generateDatabaseUrl(
+          testServer.dependencies.config.databaseUrl,
+        ),
+      });
+
+      await expectOneLineFailure(script, 'DATABASE_URL');
     },
   );
 

@@ -1,20 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { loadConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrate.js';
-import {
-  createDatabase,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../src/database/provisioning.js';
+import { createDatabase, dropDatabase } from '../src/database/provisioning.js';
 import { createDependencies } from '../src/dependencies.js';
+import { generateDatabaseUrl } from './database-url.js';
 
 /** Migrates one template database, which each test file copies. */
 export default async function setUpTemplateDatabase(project) {
   const config = loadConfig();
-  const databaseUrl = replaceDatabaseName(
-    config.databaseUrl,
-    `inrush_test_${randomUUID()}`,
-  );
+  const databaseUrl = generateDatabaseUrl(config.databaseUrl);
   await createDatabase(databaseUrl);
   const dependencies = await createDependencies({ ...config, databaseUrl });
   await migrateDatabase(dependencies);

@@ -25,19 +25,23 @@ export function startBlockedOperations(acquireLock, operations) {
   });
 }
 
-/** Starts `operation`, and runs `interrupt` while it waits for a lock on `table`. Returns its result. */
-export async function interruptBlockedOperation(table, operation, interrupt) {
-  const { settlement } = await runTransaction(
-    testServer.dependencies.pool,
-    async db => {
-      await db.query(`LOCK TABLE ${table}`);
-      // Handles a rejection that occurs before the lock is released.
-      const pendingSettlement = Promise.allSettled([operation()]);
-      await expect.poll(countBlockedConnections).toBe(1);
-      await interrupt();
-      return { settlement: pendingSettlement };
-    },
-  );
-  const [{ value, reason }] = await settlement;
-  return value ?? Promise.reject(reason);
+/** Runs `interruptOperation` while `startOperation` waits for a lock on `table`. Returns the operation's result. */
+export async function interruptBlockedOperation(
+  table,
+  startOperation,
+  interruptOperation,
+) {
+  let settlements;
+  await runTransaction(testServer.dependencies.pool, async db => {
+    await db.query(`LOCK TABLE ${table}`);
+    // allSettled prevents an unhandled rejection before the lock is released.
+    settlements = Promise.allSettled([startOperation()]);
+    await expect.poll(countBlockedConnections).toBe(1);
+    await interruptOperation();
+  });
+  const [{ status, value, reason }] = await settlements;
+  if (status === 'rejected') {
+    throw reason;
+  }
+  return value;
 }

@@ -2,21 +2,15 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+import { buildEnvironment } from './environment.js';
 import { readServerUrl } from './server-url.js';
 import { testServer } from './test-server.js';
 
 /** Runs a script in `bin/` on the test file's database, until it exits or the test ends. */
 export function spawnScript(scriptArguments, environment) {
-  const { databaseUrl, photoDirectory } = testServer.dependencies.config;
   const child = spawn(process.execPath, scriptArguments, {
     env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      PHOTO_DIRECTORY: photoDirectory,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      TLS_CERT_FILE: '',
-      TLS_KEY_FILE: '',
+      ...buildEnvironment(testServer.dependencies.config),
       ...environment,
     },
   });

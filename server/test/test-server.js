@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
 import { parseConfig } from '../src/config.js';
-import {
-  createDatabase,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../src/database/provisioning.js';
+import { createDatabase, dropDatabase } from '../src/database/provisioning.js';
 import { createDependencies } from '../src/dependencies.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { clock } from './clock.js';
+import { generateDatabaseUrl } from './database-url.js';
 
 export { clock };
 
@@ -25,10 +21,7 @@ export function setUpTestServer(environment) {
   beforeAll(async () => {
     const templateUrl = inject('templateDatabaseUrl');
     const config = parseConfig({
-      DATABASE_URL: replaceDatabaseName(
-        templateUrl,
-        `inrush_test_${randomUUID()}`,
-      ),
+      DATABASE_URL: generateDatabaseUrl(templateUrl),
       PHOTO_DIRECTORY: await mkdtemp(path.join(os.tmpdir(), 'inrush-photos-')),
       PORT: '0',
       ...environment,

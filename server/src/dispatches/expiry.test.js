@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { runAdminCommand, runAdminCommandAsJson } from '../../test/admin.js';
 import {
   advanceClock,
@@ -7,6 +7,7 @@ import {
   createTechnician,
   getQueueIds,
 } from '../../test/factories.js';
+import { rejectWrites } from '../../test/failures.js';
 import { countBlockedConnections } from '../../test/locks.js';
 import { buildSlot } from '../../test/payloads.js';
 import { spawnServer } from '../../test/processes.js';
@@ -91,16 +92,10 @@ test('shares offers that expire together evenly among the next companies', async
 });
 
 test("a failure in one sphere does not stop another sphere's reassignment", async () => {
-  const { pool } = testServer.dependencies;
   const spheres = [await createOffers(1), await createOffers(1)];
   await Promise.all(spheres.map(sphere => createTechnician(sphere)));
   const [failingId, otherId] = spheres.map(sphere => sphere.id).sort();
-  await pool.query(
-    `ALTER TABLE dispatches ADD CONSTRAINT injected_failure CHECK (sphere_id <> '${failingId}') NOT VALID`,
-  );
-  onTestFinished(() =>
-    pool.query('ALTER TABLE dispatches DROP CONSTRAINT injected_failure'),
-  );
+  await rejectWrites('dispatches', `sphere_id = '${failingId}'`);
   clock.advanceBy({ minutes: 15 });
 
   await expect(expireOffers(testServer.dependencies)).rejects.toThrow(
