@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { createLogger } from '../logger.js';
 import { connectPool } from './pool.js';
+import { sql } from './sql.js';
 
 const DUPLICATE_DATABASE = '42P04';
 
@@ -11,16 +12,19 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-function getEscapedDatabaseName(databaseUrl) {
-  const { pathname } = new URL(databaseUrl);
-  return pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceStatement(databaseUrl, text) {
+function getEscapedDatabaseName(databaseUrl) {
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
+}
+
+async function runMaintenanceStatement(databaseUrl, statement) {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
   const pool = await connectPool(maintenanceUrl, createLogger());
   try {
-    await pool.query(text);
+    await pool.query(statement);
   } finally {
     await pool.end();
   }
@@ -44,10 +48,17 @@ export async function createDatabase(databaseUrl, templateUrl) {
   }
 }
 
+/**
+ * Ends this role's connections to the database of `databaseUrl`, then drops it. WITH (FORCE) would
+ * fail for an unprivileged role whenever an autovacuum worker is in the database.
+ */
 export async function dropDatabase(databaseUrl) {
-  const name = getEscapedDatabaseName(databaseUrl);
   await runMaintenanceStatement(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
+    sql`
+      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = ${getDatabaseName(databaseUrl)} AND usename = current_user`,
   );
+  const name = getEscapedDatabaseName(databaseUrl);
+  await runMaintenanceStatement(databaseUrl, `DROP DATABASE IF EXISTS ${name}`);
 }
