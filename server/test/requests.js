@@ -104,11 +104,9 @@ export async function postPhoto(user, photoId, bytes) {
   return sendRequest('POST', '/photos', { token: user.accessToken, body });
 }
 
-export function putSite(user, { id, version = 0, ...site }) {
-  return sendWrite(user, 'PUT', `/sites/${id}`, {
-    baseVersion: version,
-    ...site,
-  });
+export function putSite(user, { id, version = 0, ...site }, idempotencyKey) {
+  const json = { baseVersion: version, ...site };
+  return sendWrite(user, 'PUT', `/sites/${id}`, json, idempotencyKey);
 }
 
 export function postHandoff(user, siteId, overrides) {
