@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createOfferedDispatch } from '../../test/factories.js';
 import {
   connectUser,
@@ -65,13 +65,24 @@ test('terminates a socket that answers no ping', async () => {
 });
 
 test('keeps a socket that answers pings', async () => {
+  // With a real interval, a stalled process could reach the next heartbeat before it reads the pong.
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const heartbeatIntervalMs = 1000;
   const serverUrl = await startSecondServer({
-    pushTimings: { heartbeatIntervalMs: 500 },
+    pushTimings: { heartbeatIntervalMs, firstFrameTimeoutMs: 60_000 },
   });
   const { socket } = await openSocket({ serverUrl });
+  async function runHeartbeat() {
+    vi.advanceTimersByTime(heartbeatIntervalMs);
+    await once(socket, 'ping');
+    // Frames arrive in order, so the server has read the pong once it answers this ping.
+    socket.ping();
+    await once(socket, 'pong');
+  }
 
-  await once(socket, 'ping');
-  await once(socket, 'ping');
+  await runHeartbeat();
+  await runHeartbeat();
 
   expect(socket.readyState).toBe(socket.OPEN);
 });
