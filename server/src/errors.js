@@ -34,16 +34,24 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns an `invalid_request` error for `details`, a list of `{ path, problem }`. */
-export function createInvalidRequestError(details) {
+/** Returns an error with `details`, a list of `{ path, problem }`, whose first item is the message. */
+export function createDetailedError(code, details) {
   const [{ path, problem }] = details;
-  return new ApiError('invalid_request', `${path}: ${problem}`, { details });
+  return new ApiError(code, `${path}: ${problem}`, { details });
+}
+
+export function createInvalidRequestError(details) {
+  return createDetailedError('invalid_request', details);
+}
+
+export function createNotFoundError(description) {
+  return new ApiError('not_found', `${description} was not found`);
 }
 
 /** Returns `record`, or throws `not_found` naming `description` when it is undefined. */
 export function requireRecord(record, description) {
   if (!record) {
-    throw new ApiError('not_found', `${description} was not found`);
+    throw createNotFoundError(description);
   }
   return record;
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { createNotFoundError } from '../errors.js';
 import { findDispatchOutcome } from '../outcomes/queries.js';
 import { findDispatch } from './queries.js';
 import { OPEN_STATES } from './schemas.js';
@@ -31,7 +31,7 @@ export async function getDispatch({ db, now }, user, dispatchId) {
   const record = await findDispatch(db, dispatchId, now);
   const visibility = record && getVisibility(record, user);
   if (!visibility?.dispatch) {
-    throw new ApiError('not_found', `Dispatch ${dispatchId} was not found`);
+    throw createNotFoundError(`Dispatch ${dispatchId}`);
   }
   const { sphereId, installerCompanyId, site, ...dispatch } = record;
   return {

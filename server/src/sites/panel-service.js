@@ -14,6 +14,11 @@ function omitSlot(panels, slotId) {
   }));
 }
 
+async function getPanelSiteId(db, user, panelId) {
+  const panel = await findPanelSite(db, user.companyId, panelId);
+  return requireRecord(panel, `Panel ${panelId}`).siteId;
+}
+
 /** Saves `editPanels(panels)`. It reads under the site's lock, so no concurrent write is lost. */
 async function updatePanels(transaction, user, siteId, editPanels) {
   const site = await lockExistingSite(transaction.db, user, siteId);
@@ -44,10 +49,7 @@ export function savePanel(transaction, user, panelId, { siteId, ...content }) {
 }
 
 export async function deletePanel(transaction, user, panelId) {
-  const { siteId } = requireRecord(
-    await findPanelSite(transaction.db, user.companyId, panelId),
-    `Panel ${panelId}`,
-  );
+  const siteId = await getPanelSiteId(transaction.db, user, panelId);
   return updatePanels(transaction, user, siteId, panels =>
     omitById(panels, panelId),
   );
@@ -60,10 +62,7 @@ export async function saveSlot(
   slotId,
   { panelId, ...content },
 ) {
-  const { siteId } = requireRecord(
-    await findPanelSite(transaction.db, user.companyId, panelId),
-    `Panel ${panelId}`,
-  );
+  const siteId = await getPanelSiteId(transaction.db, user, panelId);
   return updatePanels(transaction, user, siteId, storedPanels => {
     const panels = omitSlot(storedPanels, slotId);
     // A concurrent request can have deleted the panel before this one locked the site.

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {
   ApiError,
   createInvalidRequestError,
+  createNotFoundError,
   requireRecord,
 } from '../errors.js';
 import { revokeIdempotencyKeys } from '../idempotency/queries.js';
@@ -22,7 +23,7 @@ import { siteContentSchema } from './schemas.js';
 async function findCompanySite(db, user, siteId) {
   const site = await queries.findSite(db, siteId);
   if (site && site.companyId !== user.companyId) {
-    throw new ApiError('not_found', `Site ${siteId} was not found`);
+    throw createNotFoundError(`Site ${siteId}`);
   }
   return site;
 }
