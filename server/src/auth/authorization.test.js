@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createElectrician,
   createSphere,
@@ -21,6 +21,7 @@ setUpTestServer();
 
 // The last four callers have the role that the operation is for. For receiveEvent, "otherSphere"
 // and "suspended" use API keys. The push tests cover what follows openPushSocket's upgrade.
+// Prettier is off for both declarations, to keep each status under its caller's name.
 // prettier-ignore
 const CALLER_NAMES =  ['noToken', 'apiKey', 'technician', 'electrician', 'otherCompany', 'otherSphere', 'deactivated', 'suspended'];
 // prettier-ignore
@@ -70,7 +71,7 @@ const NO_ACCOUNT = {
 async function createCallers(operationId, records) {
   const { sphere, technician, electrician } = records;
   const intendedCaller = getIntendedCaller(operationId);
-  const [createOutsider, company] =
+  const [createUnrelatedUser, company] =
     intendedCaller === 'electrician'
       ? [createElectrician, { id: electrician.companyId, trade: 'electrical' }]
       : [createTechnician, records.company];
@@ -80,8 +81,8 @@ async function createCallers(operationId, records) {
     apiKey: { ...NO_ACCOUNT, accessToken: sphere.apiKey },
     technician,
     electrician,
-    otherCompany: await addResetCode(await createOutsider(sphere)),
-    otherSphere: await addResetCode(await createOutsider(otherSphere)),
+    otherCompany: await addResetCode(await createUnrelatedUser(sphere)),
+    otherSphere: await addResetCode(await createUnrelatedUser(otherSphere)),
     deactivated: await addResetCode(await createUser(company)),
     suspended: await addResetCode(await createUser(company)),
   };
@@ -114,15 +115,21 @@ test('has one row for each operation in openapi.json', () => {
   expect(Object.keys(STATUSES).sort()).toEqual(Object.keys(OPERATIONS).sort());
 });
 
-test.each(Object.entries(STATUSES))(
-  '%s answers %j and shows outsiders no record',
-  async (operationId, statuses) => {
-    const records = await createOperationRecords();
+describe.each(Object.entries(STATUSES))('%s', (operationId, statuses) => {
+  let records;
+  let responses;
 
-    const responses = await sendAsEveryCaller(operationId, records);
+  beforeAll(async () => {
+    records = await createOperationRecords();
+    responses = await sendAsEveryCaller(operationId, records);
+  });
 
+  test(`answers ${statuses.join(', ')}`, () => {
     expect(CALLER_NAMES.map(name => responses[name].status)).toEqual(statuses);
-    const outsiderResponses = [
+  });
+
+  test('shows another company or sphere no record', () => {
+    const successResponses = [
       responses.otherCompany,
       responses.otherSphere,
     ].filter(response => response.status < 400);
@@ -132,8 +139,9 @@ test.each(Object.entries(STATUSES))(
       records.site.id,
       records.technician.id,
     ];
-    expect(JSON.stringify(outsiderResponses)).not.toMatch(
+
+    expect(JSON.stringify(successResponses)).not.toMatch(
       new RegExp(recordIds.join('|')),
     );
-  },
-);
+  });
+});

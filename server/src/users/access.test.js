@@ -63,12 +63,19 @@ test('user list shows who is deactivated', async () => {
 });
 
 describe('user deactivate', () => {
-  test("refuses the user's token and password", async () => {
+  test("refuses the user's access token", async () => {
     const user = await createTechnician(await createSphere());
 
     await runUserCommand('deactivate', user);
 
     expect((await sendGet(user, '/me')).status).toBe(401);
+  });
+
+  test("refuses the user's password", async () => {
+    const user = await createTechnician(await createSphere());
+
+    await runUserCommand('deactivate', user);
+
     expect((await postLogin(user.email, PASSWORD)).status).toBe(401);
   });
 
@@ -189,10 +196,15 @@ describe('user activate', () => {
     expect((await postLogin(email, PASSWORD)).status).toBe(200);
   });
 
-  test('restores no earlier token or reset code', async () => {
+  test('restores no earlier token', async () => {
     const user = await createReactivatedUser();
 
     expect((await postRefresh(user)).status).toBe(401);
+  });
+
+  test('restores no earlier reset code', async () => {
+    const user = await createReactivatedUser();
+
     expect((await redeemResetCode(user)).status).toBe(400);
   });
 });
