@@ -29,15 +29,17 @@ export function createProgram({ getDependencies, writeOut, writeErr }) {
   /** Returns an action that calls `handler(dependencies, ...arguments, options)` and prints its result. */
   function createAction(handler, formatResult = formatTable) {
     return async (...commandArguments) => {
-      const { json, sphere, limit } = commandArguments.pop().optsWithGlobals();
+      // Commander passes the command itself last, after its arguments and options.
+      const command = commandArguments.pop();
+      const { json, sphere, limit } = command.optsWithGlobals();
       const dependencies = await getDependencies();
       if (sphere) {
         // An unknown --sphere is an error, not an empty list.
         await getSphere(dependencies.pool, sphere);
       }
-      const result = await handler(dependencies, ...commandArguments);
+      let result = await handler(dependencies, ...commandArguments);
       if (limit && result.length > limit) {
-        result.length = limit;
+        result = result.slice(0, limit);
         writeErr(`Showing the newest ${limit} rows. Raise --limit for more.\n`);
       }
       writeOut(

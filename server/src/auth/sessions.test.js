@@ -99,20 +99,20 @@ describe('sign-in rate limits', () => {
 
   test('does not count attempts that the limit refused', async () => {
     const client = { email: 'burst@example.com', clientAddress: '127.0.0.5' };
-    const attempt = callback =>
+    const runAttempt = callback =>
       limitFailedAttempts(testServer.dependencies, client, callback);
     const sendRefusedAttempts = () =>
       repeatConcurrently(10, () =>
-        expect(attempt(() => {})).rejects.toThrow('Too many'),
+        expect(runAttempt(() => {})).rejects.toThrow('Too many'),
       );
     // Nesting keeps `count` attempts open while the innermost one runs.
     const nestAttempts = count =>
       count === 0
         ? sendRefusedAttempts()
-        : attempt(() => nestAttempts(count - 1));
+        : runAttempt(() => nestAttempts(count - 1));
     await nestAttempts(10);
 
-    expect(await attempt(() => 'admitted')).toBe('admitted');
+    expect(await runAttempt(() => 'admitted')).toBe('admitted');
   });
 
   test('uses only the address that the proxy appended to X-Forwarded-For', async () => {

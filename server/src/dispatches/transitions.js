@@ -74,6 +74,7 @@ export async function advanceDispatch(
       `Action ${action} requires state ${from}, but dispatch ${dispatch.id} is ${dispatch.state}`,
     );
   }
+  // Unlike date-fns's clamp, this keeps the previous timestamp when it is later than `now`.
   const recordedAt = max([
     dispatch[TIMESTAMP_KEYS_BY_STATE[from]],
     min([occurredAt, now]),

@@ -81,10 +81,10 @@ describe('compression', () => {
 
   test('fits a queue of 10 jobs with unrounded readings in 5 kB', async () => {
     const { sphere, technician, electrician } = await createStaffedSphere();
-    for (let jobNumber = 1; jobNumber <= 10; jobNumber += 1) {
+    for (let dispatchNumber = 1; dispatchNumber <= 10; dispatchNumber += 1) {
       const series = Array.from({ length: 288 }, (_, index) => ({
         t: subMinutes(clock.now(), index * 5),
-        amps: 15 * Math.abs(Math.sin(index + jobNumber * 1000)),
+        amps: 15 * Math.abs(Math.sin(index + dispatchNumber * 1000)),
       }));
       await postEvent(sphere, await createHandedOffSite(electrician), {
         series,

@@ -18,12 +18,12 @@ const NO_FIGURES = {
   completionRate: null,
 };
 
-async function createHistory(jobs) {
+async function createHistory(dispatches) {
   const fixture = await createEstablishedSphere(NOW);
   const dispatchIds = [];
-  for (const job of jobs) {
+  for (const dispatch of dispatches) {
     dispatchIds.push(
-      await createPastDispatch(fixture, { offeredAt: YESTERDAY, ...job }),
+      await createPastDispatch(fixture, { offeredAt: YESTERDAY, ...dispatch }),
     );
   }
   return { ...fixture, dispatchIds };
@@ -34,14 +34,14 @@ async function getPulse(technician, windowDays = 30) {
 }
 
 describe('GET /pulse', () => {
-  const THREE_JOBS = [
+  const THREE_DISPATCHES = [
     { acceptSeconds: 600, arrivalSeconds: 1200 },
     { acceptSeconds: 30, arrivalSeconds: 1860 },
     { acceptSeconds: 84, arrivalSeconds: 7200 },
   ];
 
   test('takes the middle value of exactly 3 jobs', async () => {
-    const { technician } = await createHistory(THREE_JOBS);
+    const { technician } = await createHistory(THREE_DISPATCHES);
 
     expect(await getPulse(technician)).toMatchObject({
       medianAcceptSeconds: 84,
@@ -53,7 +53,7 @@ describe('GET /pulse', () => {
 
   test('averages the two middle values of 4 jobs', async () => {
     const { technician } = await createHistory([
-      ...THREE_JOBS,
+      ...THREE_DISPATCHES,
       { acceptSeconds: 181, arrivalSeconds: 2640 },
     ]);
 
@@ -65,12 +65,14 @@ describe('GET /pulse', () => {
 
   test.each([0, 2])(
     'gives counts but no figures for %i jobs',
-    async jobCount => {
-      const { technician } = await createHistory(THREE_JOBS.slice(0, jobCount));
+    async dispatchCount => {
+      const { technician } = await createHistory(
+        THREE_DISPATCHES.slice(0, dispatchCount),
+      );
 
       expect(await getPulse(technician)).toMatchObject({
         ...NO_FIGURES,
-        acceptedCount: jobCount,
+        acceptedCount: dispatchCount,
       });
     },
   );
@@ -87,7 +89,7 @@ describe('GET /pulse', () => {
 
   test('applies each formula to a job in every state', async () => {
     const { technician } = await createHistory([
-      ...THREE_JOBS,
+      ...THREE_DISPATCHES,
       { state: 'accepted', acceptSeconds: 100 },
       { state: 'declined' },
       { state: 'expired' },

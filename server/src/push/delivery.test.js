@@ -20,7 +20,7 @@ import { expireOffers } from '../dispatches/expiry.js';
 
 setUpTestServer();
 
-async function offerAnotherJob({ sphere, electrician }) {
+async function createAnotherOffer({ sphere, electrician }) {
   const { body } = await postEvent(
     sphere,
     await createHandedOffSite(electrician),
@@ -48,13 +48,13 @@ describe('replay', () => {
 
   test('omits an accepted job and an overdue offer', async () => {
     const fixture = await createOnSiteDispatch();
-    await offerAnotherJob(fixture);
+    await createAnotherOffer(fixture);
     await advanceClock(
       { minutes: 15 },
       fixture.technician,
       fixture.electrician,
     );
-    const dispatchId = await offerAnotherJob(fixture);
+    const dispatchId = await createAnotherOffer(fixture);
 
     const client = await connectUser(fixture.technician);
 
@@ -109,7 +109,7 @@ describe('live messages', () => {
     await postTransition(technician, dispatch.id, { action: 'en_route' });
 
     await runAdminCommand('dispatch', 'cancel', dispatch.id);
-    await offerAnotherJob(fixture);
+    await createAnotherOffer(fixture);
 
     expect(await waitForMessages(client, 3)).toMatchObject([
       { type: 'withdrawn' },
@@ -126,7 +126,7 @@ describe('live messages', () => {
     const fixture = await createOfferedDispatch();
     const client = await connectUser(fixture.electrician);
 
-    await offerAnotherJob(fixture);
+    await createAnotherOffer(fixture);
     await runAdminCommand('sphere', 'suspend', fixture.sphere.id);
 
     expect(await client.closeCode).toBe(4403);
@@ -185,7 +185,7 @@ describe('a push token', () => {
     const token = await createPushToken(fixture.technician);
     await runAdminCommand('sphere', 'suspend', fixture.sphere.id);
     await runAdminCommand('sphere', 'activate', fixture.sphere.id);
-    const dispatchId = await offerAnotherJob(fixture);
+    const dispatchId = await createAnotherOffer(fixture);
 
     const client = await connectWithToken(token);
 

@@ -18,7 +18,7 @@ test("an event posted to one process reaches only the chosen company's socket on
     spawnServer(),
   ]);
   const { sphere, technician, electrician } = await createOfferedDispatch();
-  async function offerJob() {
+  async function createOffer() {
     const { body } = await sendRequest(
       'POST',
       `${eventServer.serverUrl}/events`,
@@ -30,11 +30,11 @@ test("an event posted to one process reaches only the chosen company's socket on
     return body.dispatchId;
   }
   const competitor = await createTechnician(sphere, { name: 'Deep Rock' });
-  const competitorDispatchId = await offerJob();
+  const competitorDispatchId = await createOffer();
   const client = await subscribeUser(technician, { serverUrl });
   const competitorClient = await subscribeUser(competitor, { serverUrl });
 
-  const dispatchId = await offerJob();
+  const dispatchId = await createOffer();
   // Messages arrive in commit order, so a leaked offer would precede this withdrawal.
   await postTransition(competitor, competitorDispatchId, { action: 'accept' });
 
