@@ -24,6 +24,9 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each file that mounts the app adds to its worker's heap. Releasing more than 1 GB can
+  // exceed the 500 ms that Jest allows a worker to exit, so larger workers are restarted.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedConfig,
