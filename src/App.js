@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 import ErrorBoundary from './components/ErrorBoundary';
+import { TapGuardProvider } from './components/TapGuard';
 import ToastHost from './components/ToastHost';
 import { PlatformContext } from './hooks/usePlatform';
 import RootNavigator from './navigation/RootNavigator';
@@ -34,7 +35,9 @@ const App = ({ platform, timing }) => {
                 <StatusBar barStyle="light-content" />
                 <ErrorBoundary onError={platform.splash.hideSplash}>
                   <SessionGate>
-                    <RootNavigator />
+                    <TapGuardProvider>
+                      <RootNavigator />
+                    </TapGuardProvider>
                   </SessionGate>
                 </ErrorBoundary>
                 <ToastHost />

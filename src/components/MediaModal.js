@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing } from '../theme';
 import Header from './Header';
+import { useGuardTapsOnUnmount } from './TapGuard';
 
 /** The black full-screen frame of the camera, the scanner and the photo viewer. Open while mounted. */
 const MediaModal = ({
@@ -15,6 +16,7 @@ const MediaModal = ({
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useGuardTapsOnUnmount();
 
   return (
     <Modal

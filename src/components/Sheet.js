@@ -4,6 +4,7 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
+import { TapGuard, useGuardTapsOnUnmount } from './TapGuard';
 import Text from './Text';
 
 // Arrives in about 230 ms. The default spring, with a mass of 4, takes twice as long.
@@ -48,6 +49,8 @@ const Sheet = ({
     onRequestCloseRef.current = onRequestClose;
   }, [onRequestClose]);
 
+  useGuardTapsOnUnmount();
+
   useEffect(() => {
     sheetRef.current.show();
   }, []);
@@ -81,6 +84,7 @@ const Sheet = ({
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
       <KeyboardSpacer />
+      <TapGuard />
     </ActionSheet>
   );
 };

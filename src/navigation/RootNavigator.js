@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react';
 import { Easing, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { useGuardTaps } from '../components/TapGuard';
 import { usePlatform } from '../hooks/usePlatform';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 import InvitationScreen from '../screens/auth/InvitationScreen';
@@ -69,29 +70,36 @@ const AuthStack = ({ screenOptions }) => {
   );
 };
 
-const MainStack = ({ screenOptions }) => (
-  <Stack.Navigator screenOptions={screenOptions}>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
-    <Stack.Screen name="Job" component={JobScreen} getId={getDispatchId} />
-    <Stack.Screen
-      name="Outcome"
-      component={OutcomeScreen}
-      getId={getDispatchId}
-    />
-    <Stack.Screen
-      name="Install"
-      component={InstallWizardScreen}
-      getId={getSiteId}
-    />
-    <Stack.Screen name="Site" component={SiteScreen} getId={getSiteId} />
-    <Stack.Screen name="Revisions" component={RevisionsScreen} />
-    <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-    <Stack.Screen name="Profile" component={ProfileScreen} />
-    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-    <Stack.Screen name="Training" component={TrainingScreen} />
-    <Stack.Screen name="Article" component={ArticleScreen} />
-  </Stack.Navigator>
-);
+const MainStack = ({ screenOptions }) => {
+  const guardTaps = useGuardTaps();
+
+  return (
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenListeners={{ focus: guardTaps }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Job" component={JobScreen} getId={getDispatchId} />
+      <Stack.Screen
+        name="Outcome"
+        component={OutcomeScreen}
+        getId={getDispatchId}
+      />
+      <Stack.Screen
+        name="Install"
+        component={InstallWizardScreen}
+        getId={getSiteId}
+      />
+      <Stack.Screen name="Site" component={SiteScreen} getId={getSiteId} />
+      <Stack.Screen name="Revisions" component={RevisionsScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Training" component={TrainingScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
+    </Stack.Navigator>
+  );
+};
 
 const RootNavigator = () => {
   const { splash } = usePlatform();
