@@ -88,7 +88,9 @@ function checkBytecode(platform, bundlePath) {
   );
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(hermescPath, [
+    // The release flags of React Native's Gradle plugin. Debug information goes to the source map.
     '-O',
+    '-output-source-map',
     '-w',
     '-emit-binary',
     `-out=${bytecodePath}`,
