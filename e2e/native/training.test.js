@@ -41,6 +41,16 @@ test('search narrows the articles', async () => {
   expect(screen.queryByText(/^Reading the/)).not.toBeOnTheScreen();
 });
 
+test("search finds a word that is only in an article's text", async () => {
+  await launchSignedIn(await createTechnician());
+  await openTraining();
+
+  await fillField('Search articles', 'power-factor');
+
+  expect(await screen.findByText(/^Reading the/)).toBeOnTheScreen();
+  expect(screen.queryByText('Working offline')).not.toBeOnTheScreen();
+});
+
 test('"What to check first" opens the article for the event kind', async () => {
   const technician = await createTechnician();
   await createDispatch(technician, { event: { kind: 'short_cycling' } });

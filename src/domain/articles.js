@@ -9,9 +9,13 @@ export function appliesToTrade(article, trade) {
   );
 }
 
-export function matchesSearch(article, searchText) {
+/** `body` is the article's HTML, when it is cached. */
+export function matchesSearch(
+  { title, summary, topic, body = '' },
+  searchText,
+) {
   return containsEveryWord(
-    [article.title, article.summary, article.topic],
+    [title, summary, topic, body.replace(/<[^>]*>/g, ' ')],
     searchText,
   );
 }

@@ -9,6 +9,14 @@ export const selectArticles = state => selectArticlesResponse(state)?.data;
 export const selectArticleResponse = (state, articleId) =>
   selectResponse(state, getArticleKey(articleId));
 
+/** Returns each summary, replaced by the whole article where that is cached. Compare with `shallowEqual`. */
+export const selectSearchableArticles = state =>
+  (selectArticles(state) ?? []).map(summary =>
+    selectIsArticleCurrent(state, summary)
+      ? selectArticleResponse(state, summary.id).data
+      : summary,
+  );
+
 export const selectIsArticleCurrent = (state, summary) =>
   Date.parse(selectArticleResponse(state, summary.id)?.data.updatedAt) >=
   Date.parse(summary.updatedAt);

@@ -43,6 +43,8 @@ describe('GET /sites', () => {
     ['millbrook', ['Lot_7, 50% Lane']],
     [' joan  418 ', ['418 Quarry Road']],
     ["d'arcy", ['Lot_7, 50% Lane']],
+    ['rene', ['Lot_7, 50% Lane']],
+    ['quarry-road', ['418 Quarry Road']],
     ['%', ['Lot_7, 50% Lane']],
     ['_', ['Lot_7, 50% Lane']],
     ['\\', []],
@@ -52,7 +54,7 @@ describe('GET /sites', () => {
     await createSite(electrician, {
       address: 'Lot_7, 50% Lane',
       locality: 'Millbrook',
-      customerFirstName: 'D’Arcy',
+      customerFirstName: 'René D’Arcy',
     });
 
     expect(await listSites({ search })).toMatchObject({

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconTile from '../../components/IconTile';
@@ -11,7 +11,11 @@ import TradeChips from '../../components/TradeChips';
 import ConnectionBanner from '../../containers/ConnectionBanner';
 import { appliesToTrade, matchesSearch } from '../../domain/articles';
 import { useRequest } from '../../hooks/useRequest';
-import { fetchArticles, selectArticlesResponse } from '../../store/articles';
+import {
+  fetchArticles,
+  selectArticlesResponse,
+  selectSearchableArticles,
+} from '../../store/articles';
 import { EVENT_KIND_ICONS, TRADE_ICONS } from '../../theme';
 
 function buildSections(articles) {
@@ -35,12 +39,13 @@ const TrainingScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const [trade, setTrade] = useState(null);
 
+  const articles = useSelector(selectSearchableArticles, shallowEqual);
+  const matchingArticles = articles.filter(article =>
+    matchesSearch(article, searchText),
+  );
+
   const findArticles = articleTrade =>
-    response.data.filter(
-      article =>
-        matchesSearch(article, searchText) &&
-        appliesToTrade(article, articleTrade),
-    );
+    matchingArticles.filter(article => appliesToTrade(article, articleTrade));
 
   const renderArticle = article => (
     <ListRow
