@@ -57,6 +57,8 @@ function findPositionProblem(otherSlots, position) {
 /** Returns the schema for the breaker `slotId`, new or existing, in `panel`. */
 export function createSlotFormSchema({ mainAmps, slots }, slotId) {
   const otherSlots = slots.filter(slot => slot.id !== slotId);
+  // An unlabelled slot is unmonitored, but one with a sensor would still create jobs.
+  const hasSensor = slots.some(slot => slot.id === slotId && slot.sensorId);
   return v.pipe(
     v.object({
       slotNumber: createTypedIntegerSchema(
@@ -70,7 +72,11 @@ export function createSlotFormSchema({ mainAmps, slots }, slotId) {
         `Choose a size from ${MIN_AMPS} A to the ${mainAmps} A main`,
       ),
       poles: v.picklist([1, 2]),
-      label: createTextSchema({ maxLength: 60 }),
+      label: createTextSchema({
+        minLength: hasSensor ? 1 : 0,
+        maxLength: 60,
+        minLengthMessage: 'Keep a label, or remove its sensor first',
+      }),
     }),
     v.forward(
       createRuleCheck(position => findPositionProblem(otherSlots, position)),
