@@ -1,17 +1,18 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { makeStyles, spacing } from '../theme';
+import { makeStyles, spacing, useColors } from '../theme';
 import Card from './Card';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
 
 const ToastCard = ({ title, detail, icon, tone }) => {
   const styles = useStyles();
+  const colors = useColors();
 
   return (
     <View style={styles.container}>
-      <Card padding="rows" style={styles.card}>
+      <Card padding="rows" style={[styles.card, { borderColor: colors[tone] }]}>
         <ListRow
           leading={<IconTile icon={icon} tone={tone} size={40} />}
           title={title}

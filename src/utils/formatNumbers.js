@@ -20,7 +20,7 @@ export function formatReading(value) {
 }
 
 export function formatAmps(amps) {
-  return `${formatReading(amps)} A`;
+  return `${formatReading(amps)}\u00a0A`;
 }
 
 export function formatWatts(watts) {

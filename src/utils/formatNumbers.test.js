@@ -1,9 +1,9 @@
 import { formatAmps, formatShortMoney } from './formatNumbers';
 
 test.each([
-  [4.49, '4.49 A'],
-  [0, '0 A'],
-  [14.8, '14.8 A'],
+  [4.49, '4.49\u00a0A'],
+  [0, '0\u00a0A'],
+  [14.8, '14.8\u00a0A'],
 ])('formatAmps(%d) is %s', (amps, expected) => {
   expect(formatAmps(amps)).toBe(expected);
 });

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Notice from '../../../components/Notice';
 import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
-import { selectIsOffline } from '../../../store/connection';
+import {
+  selectIsOffline,
+  selectIsSphereSuspended,
+} from '../../../store/connection';
 import { selectUnsentCount } from '../../../store/outbox';
 import { selectRejectionCount } from '../../../store/rejections';
 import { formatCount } from '../../../utils/formatNumbers';
@@ -13,7 +16,10 @@ const SyncNotice = () => {
   const rejectionCount = useSelector(selectRejectionCount);
   const unsentCount = useSelector(selectUnsentCount);
   const isOffline = useSelector(selectIsOffline);
-  const isSendingSlowly = useDelayedFlag(unsentCount > 0 && !isOffline);
+  const isSphereSuspended = useSelector(selectIsSphereSuspended);
+  const isSendingSlowly = useDelayedFlag(
+    unsentCount > 0 && !isOffline && !isSphereSuspended,
+  );
   const openSyncStatus = () => navigation.navigate('SyncStatus');
 
   return (

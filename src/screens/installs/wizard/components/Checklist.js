@@ -25,7 +25,7 @@ function buildItems({ details, panels }) {
   return [
     {
       title: 'Site and map pin',
-      subtitle: `${details.address}, ${details.locality}`,
+      subtitle: `${details.address.trim()}, ${details.locality.trim()}`,
       // Step 1 cannot be left while it is invalid.
       isComplete: true,
     },
