@@ -84,7 +84,10 @@ const CachedJob = ({ job }) => {
     >
       {/* The key scrolls back to the top, where each new state puts what matters next. */}
       <ScrollContent key={job.state} request={request}>
-        <UnsentNotice job={job} request={request} />
+        <UnsentNotice
+          job={job}
+          request={hasDetail(job) ? request : undefined}
+        />
         <JobStatusNotice job={job} />
         {hasDetail(job) ? (
           <JobDetails

@@ -36,32 +36,34 @@ const PartRow = ({ index, isNew, onRemove }) => {
           onChangeText={name.setValue}
           style={styles.name}
         />
-        {quantity.value > 1 ? (
+        <View style={styles.stepper}>
+          {quantity.value > 1 ? (
+            <IconButton
+              icon="minus"
+              label={`One less ${label}`}
+              onPress={() => quantity.setValue(quantity.value - 1)}
+              style={styles.stepButton}
+            />
+          ) : (
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove ${label}`}
+              onPress={onRemove}
+              style={styles.stepButton}
+            />
+          )}
+          <Text variant="title" isTabular style={styles.quantity}>
+            {quantity.value}
+          </Text>
           <IconButton
-            icon="minus"
-            label={`One less ${label}`}
-            onPress={() => quantity.setValue(quantity.value - 1)}
+            icon="plus"
+            label={`One more ${label}`}
+            onPress={() =>
+              quantity.setValue(Math.min(quantity.value + 1, MAX_PART_QUANTITY))
+            }
             style={styles.stepButton}
           />
-        ) : (
-          <IconButton
-            icon="trash-can-outline"
-            label={`Remove ${label}`}
-            onPress={onRemove}
-            style={styles.stepButton}
-          />
-        )}
-        <Text variant="title" isTabular style={styles.quantity}>
-          {quantity.value}
-        </Text>
-        <IconButton
-          icon="plus"
-          label={`One more ${label}`}
-          onPress={() =>
-            quantity.setValue(Math.min(quantity.value + 1, MAX_PART_QUANTITY))
-          }
-          style={styles.stepButton}
-        />
+        </View>
       </View>
     </FormField>
   );
@@ -102,9 +104,11 @@ const PartsField = () => {
 
 const useStyles = makeStyles(({ colors }) => ({
   field: { paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
   name: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 150,
     minWidth: 0,
     minHeight: sizes.touchTarget,
     marginRight: spacing.sm,
