@@ -103,6 +103,24 @@ test('a job that was never opened opens offline with its chart, equipment photo 
   await expectText(/<body>\s*<\w+>/);
 });
 
+test('a site that was never opened shows its equipment thumbnail offline', async () => {
+  const electrician = await createElectrician();
+  const photoId = await uploadPhoto(electrician);
+  await createSite(electrician, 'well', [photoId]);
+  const phone = await launchSignedIn(electrician);
+  await waitFor(() => expect(phone.device.files.size).toBe(1));
+  phone.setConnected(false);
+  phone.restartApp();
+
+  await pressControl('Installs', 'tab');
+  await pressControl(/418 Quarry Road/);
+
+  const thumbnail = await screen.findByTestId('thumbnail', {
+    includeHiddenElements: true,
+  });
+  expect(thumbnail.props.source.uri).toContain(photoId);
+});
+
 test.each([
   ['Pulse', '1 of 1 accepted'],
   ['Earnings', '1 job · $145.00'],
