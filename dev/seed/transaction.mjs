@@ -12,9 +12,12 @@ const SAVEPOINT_STATEMENTS = new Map([
  */
 export function runInOuterTransaction(pool, callback) {
   return runTransaction(pool, client => {
-    const query = statement =>
+    const runStatement = statement =>
       client.query(SAVEPOINT_STATEMENTS.get(statement) ?? statement);
-    return callback({ query, connect: () => ({ query, release() {} }) });
+    return callback({
+      query: runStatement,
+      connect: () => ({ query: runStatement, release() {} }),
+    });
   });
 }
 
